@@ -1,0 +1,40 @@
+import { Pressable, View } from 'react-native';
+import AppText from './AppText';
+import Icon from './Icon';
+import SlideIn from './SlideIn';
+import { TONES } from './tones';
+
+export default function Banner({ visible = true, tone = 'warning', icon, message, actionLabel, onPress }) {
+  if (!visible) return null;
+
+  const look = TONES[tone];
+  const frame = `flex-row items-center gap-2 px-4 py-2 ${look.fill}`;
+  const content = (
+    <>
+      <Icon name={icon ?? look.icon} size={18} tone={look.text} />
+      <AppText variant="label" tone={look.text} className="flex-1">
+        {message}
+      </AppText>
+      {actionLabel ? (
+        <AppText variant="label" tone={look.text} className="underline">
+          {actionLabel}
+        </AppText>
+      ) : null}
+      {onPress && !actionLabel ? <Icon name="chevron-forward" size={16} tone={look.text} /> : null}
+    </>
+  );
+
+  return (
+    <View role="status" accessibilityLiveRegion="polite" className="overflow-hidden">
+      <SlideIn from={-32}>
+        {onPress ? (
+          <Pressable role="button" onPress={onPress} className={`min-h-11 active:opacity-70 ${frame}`}>
+            {content}
+          </Pressable>
+        ) : (
+          <View className={frame}>{content}</View>
+        )}
+      </SlideIn>
+    </View>
+  );
+}

@@ -1,0 +1,14 @@
+import { useContext, useLayoutEffect, useState } from 'react';
+import { OverlayContext } from './contexts';
+
+let lastId = 0;
+
+// Hands its one child to OverlayProvider, which adds the props `onTop` and `leaving`.
+// After unmounting, the child stays for `exitMs` so that it can animate out.
+export default function Overlay({ exitMs = 0, children }) {
+  const host = useContext(OverlayContext);
+  const [id] = useState(() => ++lastId);
+  useLayoutEffect(() => host.show(id, children), [host, id, children]);
+  useLayoutEffect(() => () => host.hide(id, exitMs), [host, id, exitMs]);
+  return null;
+}

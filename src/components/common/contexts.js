@@ -1,0 +1,10 @@
+import { createContext, useContext } from 'react';
+
+export const OverlayContext = createContext(null);
+
+export const InSheetContext = createContext(false);
+
+export const InSectionContext = createContext(false);
+
+// Rows pad themselves inside a Section's card. Anywhere else they line up with the text around them.
+export const useRowPadding = () => (useContext(InSectionContext) ? 'px-4' : '');

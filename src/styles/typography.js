@@ -1,0 +1,12 @@
+export const fonts = {
+  regular: 'Montserrat-Regular',
+  medium: 'Montserrat-Medium',
+  semibold: 'Montserrat-SemiBold',
+  bold: 'Montserrat-Bold',
+};
+
+export const fontSizes = { xs: 11, sm: 13, base: 15, lg: 17, xl: 20, '2xl': 24, '3xl': 30 };
+
+export const lineHeights = { xs: 16, sm: 19, base: 22, lg: 24, xl: 27, '2xl': 31, '3xl': 38 };
+
+export const writing = { fontSize: 17, lineHeight: 1.7 };
