@@ -95,6 +95,7 @@ export function readGif(bytes) {
       throw new RangeError('The GIF has an unknown block');
     }
   }
+  if (frameCount === 0) throw new RangeError('The GIF has no frames');
   return {
     bytes: joined([...kept, Uint8Array.of(GIF_END)]),
     width: view.getUint16(6, true),

@@ -1,0 +1,2 @@
+// Android and browsers have no system model that the app can reach.
+export default { supports: () => false };
