@@ -1,3 +1,4 @@
+import { mobiledocToLexical } from '@tryghost/kg-converters';
 import { dequal } from 'dequal';
 import { elementNode, isEmptyParagraph } from './nodes';
 import { hostOf } from './urls';
@@ -29,8 +30,6 @@ export const blocksOf = (lexical) => parseBody(lexical)?.root.children ?? [];
 
 function fromMobiledoc(mobiledoc) {
   try {
-    // Loaded on first need: few sites still have such posts, and the package brings lodash with it.
-    const { mobiledocToLexical } = require('@tryghost/kg-converters');
     return mapBlocks(mobiledocToLexical(mobiledoc), (node) =>
       node.type === 'card-markdown' ? { ...node, type: 'markdown' } : node,
     );

@@ -9,9 +9,9 @@ const CAPTION = { ...html('caption'), label: 'Caption' };
  */
 export const CARD_TYPES = new Map(
   Object.entries({
-    image: { label: 'Image', extras: [{ ...text('alt'), label: 'Alt text' }], words: [CAPTION], names: ['alt'] },
+    image: { label: 'Image', extras: [{ ...text('alt'), label: 'Alt text' }], words: [CAPTION] },
     gallery: { label: 'Gallery', words: [CAPTION] },
-    bookmark: { label: 'Link', words: [text('metadata.title'), text('metadata.description'), CAPTION], names: ['url'] },
+    bookmark: { label: 'Link', words: [text('metadata.title'), text('metadata.description'), CAPTION] },
     markdown: {
       label: 'Markdown',
       words: [{ path: 'markdown', syntax: 'markdown', label: 'Markdown', multiline: true, monospace: true }],

@@ -1,5 +1,8 @@
 export { assetIdOf, assetIdsIn, assetSrc } from './assets';
 export { EMPTY_BODY, appendBlocks, blocksOf, bodyFrom, bodyOf, mapBlocks, sameBody } from './body';
+export { cardFields, describeCard, withCardFields } from './cards';
+export { openDocument } from './document/openDocument';
+export { MAX_PASTE_LENGTH } from './document/paste';
 export { addedHashtags, takeHashtags } from './hashtags';
 export { escapeHtml, htmlToText } from './html';
 export { bookmarkNode, fillBookmark, imageNode, isBareBookmark } from './nodes';

@@ -14,7 +14,7 @@ function withoutClosingPunctuation(url) {
   return url.slice(0, end);
 }
 
-function linkedText(line) {
+export function linkedText(line) {
   const nodes = [];
   let done = 0;
   for (const match of line.matchAll(URL_IN_TEXT)) {

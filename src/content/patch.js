@@ -1,0 +1,67 @@
+import { dequal } from 'dequal';
+
+import { keepEntries } from '../utils/collections';
+import { sameValue, VALUE_FIELDS } from './postFields';
+
+// A patch holds only the fields that the writer changed. Its `tags` is a list of { name, on }.
+
+const tagKey = (text) => text.normalize('NFC').toLowerCase();
+
+export const isTagNamed = (tag, name) => tagKey(tag.name) === tagKey(name) || tag.slug === tagKey(name);
+
+/** A match by name beats a match by slug. */
+export const findTag = (tags, name) =>
+  tags.find((tag) => tagKey(tag.name) === tagKey(name)) ?? tags.find((tag) => isTagNamed(tag, name));
+
+export function applyTagChanges(tags, changes = []) {
+  return changes.reduce((list, { name, on }) => {
+    if (!on) return list.filter((tag) => !isTagNamed(tag, name));
+    return findTag(list, name) ? list : [...list, { name }];
+  }, tags);
+}
+
+export function applyPatch(version, patch) {
+  if (!patch) return version;
+  return { ...version, ...patch, tags: applyTagChanges(version.tags, patch.tags) };
+}
+
+export function mergePatches(older, newer) {
+  const merged = { ...older, ...newer };
+  if (older?.tags && newer?.tags) {
+    const isOverridden = (change) => newer.tags.some((later) => isTagNamed(later, change.name));
+    merged.tags = [...older.tags.filter((change) => !isOverridden(change)), ...newer.tags];
+  }
+  return merged;
+}
+
+function withTags(patch, tags) {
+  const { tags: _replaced, ...rest } = patch;
+  return tags.length ? { ...rest, tags } : rest;
+}
+
+/** The part of `patch` that would change `version`. */
+export function effectivePatch(version, patch, siteUrl) {
+  const values = keepEntries(
+    patch,
+    (value, name) => name !== 'tags' && !sameValue(name, version[name], value, siteUrl),
+  );
+  const tags = (patch.tags ?? []).filter(({ name, on }) => on !== Boolean(findTag(version.tags, name)));
+  return withTags(values, tags);
+}
+
+/** The part of `patch` that is newer than `sent`. */
+export function unsentPart(patch, sent) {
+  const values = keepEntries(patch, (value, name) => !dequal(sent[name], value));
+  const wasSent = (change) => sent.tags?.some((each) => dequal(each, change));
+  return withTags(values, patch.tags?.filter((change) => !wasSent(change)) ?? []);
+}
+
+export function patchBetween(from, to) {
+  const patch = Object.fromEntries(VALUE_FIELDS.map((name) => [name, to[name]]));
+  const removed = from.tags.filter((tag) => !findTag(to.tags, tag.name));
+  patch.tags = [
+    ...removed.map(({ name }) => ({ name, on: false })),
+    ...to.tags.map(({ name }) => ({ name, on: true })),
+  ];
+  return effectivePatch(from, patch);
+}
