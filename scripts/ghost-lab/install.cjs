@@ -5,7 +5,7 @@ const os = require('node:os');
 const path = require('node:path');
 
 const RELEASES = {
-  5: { ghost: '5.130.6', manager: 'yarn@1.22.22', command: ['yarn', 'install', '--production', '--frozen-lockfile'] },
+  5: { ghost: '5.130.6', manager: 'yarn@1.22.22', command: ['yarn', 'install', '--production', '--pure-lockfile'] },
   6: { ghost: '6.65.0', manager: 'pnpm@12.4.2', command: ['pnpm', 'install', '--prod', '--frozen-lockfile'] },
 };
 
