@@ -1,0 +1,51 @@
+import { useState } from 'react';
+import { Platform, ScrollView, View } from 'react-native';
+import { fonts } from '../../../styles';
+import FormatButton from './FormatButton';
+import usePageEvent from './usePageEvent';
+
+const BOLD = { fontFamily: fonts.bold, fontSize: 19 };
+const SLANTED = { fontFamily: fonts.medium, fontSize: 19, transform: [{ skewX: '-14deg' }] };
+const STRUCK = { fontFamily: fonts.medium, fontSize: 19, textDecorationLine: 'line-through' };
+const QUOTE_MARK = { fontFamily: fonts.bold, fontSize: 34, lineHeight: 44, paddingTop: 14 };
+
+// In a browser, pressing a button would take the focus, and the caret with it, from the page.
+const keepCaret = (event) => event.preventDefault();
+
+export default function FormatRow({ session, onImage, onLink, onLinkCard, onAiEdit }) {
+  const [active, setActive] = useState({});
+  usePageEvent(session, 'formats', setActive);
+
+  const send = session.sendWithKeyboard;
+  const toggle = (format) => ({ selected: Boolean(active[format]), onPress: () => send('format', format) });
+
+  return (
+    <View role="toolbar" aria-label="Formatting" className="flex-row bg-bar py-1" onMouseDown={keepCaret}>
+      <ScrollView horizontal keyboardShouldPersistTaps="always" showsHorizontalScrollIndicator={false}>
+        <View className="flex-row px-1">
+          <FormatButton label="Add image" icon="image-outline" onPress={onImage} />
+          <FormatButton label="Bold" glyph="B" glyphStyle={BOLD} {...toggle('bold')} />
+          <FormatButton label="Italic" glyph="I" glyphStyle={SLANTED} {...toggle('italic')} />
+          <FormatButton label="Link" icon="link" selected={Boolean(active.link)} onPress={onLink} />
+          <FormatButton label="Heading" glyph="H2" {...toggle('h2')} />
+          <FormatButton label="Bulleted list" icon="list" {...toggle('ul')} />
+          {onAiEdit ? <FormatButton label="AI edit" icon="sparkles-outline" onPress={() => onAiEdit()} /> : null}
+          <FormatButton label="Subheading" glyph="H3" {...toggle('h3')} />
+          <FormatButton label="Numbered list" glyph="1." {...toggle('ol')} />
+          <FormatButton label="Quote" glyph="“" glyphStyle={QUOTE_MARK} {...toggle('blockquote')} />
+          <FormatButton label="Strikethrough" glyph="S" glyphStyle={STRUCK} {...toggle('strike')} />
+          <FormatButton label="Code" icon="code-slash" {...toggle('code')} />
+          <FormatButton label="Divider" icon="remove" onPress={() => send('insert', '<hr>')} />
+          <FormatButton label="Link card" icon="bookmark-outline" onPress={onLinkCard} />
+          {Platform.OS === 'ios' ? (
+            <FormatButton label="Hide keyboard" icon="chevron-down" onPress={session.blur} />
+          ) : null}
+        </View>
+      </ScrollView>
+      <View className="flex-row border-l border-bar-muted/30 px-0.5">
+        <FormatButton label="Undo" icon="arrow-undo-outline" disabled={!active.canUndo} onPress={() => send('undo')} />
+        <FormatButton label="Redo" icon="arrow-redo-outline" disabled={!active.canRedo} onPress={() => send('redo')} />
+      </View>
+    </View>
+  );
+}

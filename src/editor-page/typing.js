@@ -1,0 +1,124 @@
+// Keys are read from beforeinput and input: Android keyboards send no key codes.
+import { deleteTowards, disarm } from './cards';
+import { offerPaste } from './clipboard';
+import { blockOf, isAtom, isEmpty, matches, root } from './dom';
+import { beginEdit, commit, edit, isCommandRunning, redo, revertEdit, undo } from './edits';
+import { setLineTag } from './formats';
+import { insertLineBreak } from './insert';
+import { reportChange } from './report';
+import { caretLine, currentRange, isAtEdge, keepingSelection, revealCaret } from './selection';
+import { applyShortcuts } from './shortcuts';
+import { isBetweenWalls } from './tidy';
+
+// Longer than a keyboard types at once: this is its clipboard key.
+const LONGEST_TYPED_TEXT = 2000;
+
+let keyHeld = false;
+let composing = false;
+let afterUncancellable = null;
+
+const makeParagraph = (line) => keepingSelection(() => setLineTag(line, 'p'));
+
+function deletion(inputType) {
+  const range = currentRange();
+  const line = caretLine();
+  if (!range?.collapsed || !line) return null;
+  const backward = inputType.endsWith('Backward');
+  const block = blockOf(line);
+  if (!isAtEdge(line, range, 'start', backward ? 'before' : 'after')) return null;
+  const neighbour = backward ? block.previousSibling : block.nextSibling;
+  const opensBlock = isAtEdge(block, range, 'start', backward ? 'before' : 'after');
+
+  if (backward && opensBlock && (matches(line, 'li, blockquote, aside') || (!matches(line, 'p') && isEmpty(line)))) {
+    return () => edit(() => makeParagraph(line));
+  }
+  if (opensBlock && isAtom(neighbour)) return () => deleteTowards(neighbour, { held: keyHeld });
+  return null;
+}
+
+// What the page does in place of the browser's own handling of an input, if anything.
+function replacementFor({ inputType, data }) {
+  if (inputType === 'historyUndo') return undo;
+  if (inputType === 'historyRedo') return redo;
+  if (inputType === 'insertLineBreak') return () => edit(insertLineBreak);
+  if (/^delete.*(Backward|Forward)$/.test(inputType)) return deletion(inputType);
+  if (inputType === 'insertText' && data && (data.length > LONGEST_TYPED_TEXT || /^https?:\/\/\S+$/.test(data))) {
+    return () => offerPaste({ text: data });
+  }
+  return null;
+}
+
+function onBeforeInput(event) {
+  if (isCommandRunning()) return;
+  if (!composing) beginEdit();
+  const replacement = event.isComposing ? null : replacementFor(event);
+  afterUncancellable = event.cancelable ? null : replacement;
+  if (!replacement) {
+    disarm();
+    // Otherwise both halves would be gaps, and neither saved.
+    if (event.inputType === 'insertParagraph') caretLine()?.removeAttribute('data-gap');
+  } else if (event.cancelable) {
+    event.preventDefault();
+    replacement();
+  }
+}
+
+function finishTyping(inputType, text) {
+  const line = caretLine();
+  if (inputType === 'insertParagraph' && matches(line, 'blockquote, aside') && isEmpty(line)) makeParagraph(line);
+  const deleting = inputType.startsWith('delete');
+  // Typing beside a card and deleting it again leaves no blank paragraph on the site.
+  if (deleting && matches(line, 'p') && isEmpty(line) && isBetweenWalls(line)) line.setAttribute('data-gap', '');
+  commit({ typing: deleting ? 'delete' : 'insert' });
+  if (inputType === 'insertText' && text) applyShortcuts(text);
+}
+
+function onInput(event) {
+  if (isCommandRunning()) return;
+  composing = event.isComposing;
+  if (composing) {
+    reportChange();
+    revealCaret();
+  } else if (afterUncancellable) {
+    revertEdit();
+    afterUncancellable();
+    afterUncancellable = null;
+  } else finishTyping(event.inputType, event.data);
+}
+
+function onCompositionEnd({ data }) {
+  composing = false;
+  // The keyboard may open its next composition in the same breath.
+  setTimeout(() => composing || finishTyping('insertText', data));
+}
+
+function onKeyDown(event) {
+  keyHeld = event.repeat;
+  const key = (event.metaKey || event.ctrlKey) && !event.altKey && event.key.toLowerCase();
+  if (key !== 'z' && key !== 'y') return;
+  event.preventDefault();
+  (key === 'y' || event.shiftKey ? redo : undo)();
+}
+
+export function watchTyping() {
+  // pell's own listeners serialise the whole page on each key and move the caret, so these events stop short of them.
+  const intercept = (type, handle) =>
+    window.addEventListener(
+      type,
+      (event) => {
+        event.stopPropagation();
+        if (root.isContentEditable) handle?.(event);
+      },
+      true,
+    );
+  intercept('beforeinput', onBeforeInput);
+  intercept('input', onInput);
+  intercept('compositionstart', () => {
+    beginEdit();
+    composing = true;
+  });
+  intercept('compositionend', onCompositionEnd);
+  intercept('keydown', onKeyDown);
+  intercept('keyup', () => (keyHeld = false));
+  for (const type of ['mouseup', 'touchend', 'touchcancel']) intercept(type);
+}
