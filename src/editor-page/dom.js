@@ -40,6 +40,11 @@ export function createGap() {
 export function parse(html) {
   const template = document.createElement('template');
   template.innerHTML = html;
+  // A card's label is its handle for screen readers and hardware keyboards.
+  for (const label of template.content.querySelectorAll('.card-label')) {
+    label.setAttribute('role', 'button');
+    label.tabIndex = 0;
+  }
   return document.adoptNode(template.content);
 }
 

@@ -134,6 +134,10 @@ figure {
   user-select: none;
 }
 
+figure:has(:focus-visible) {
+  box-shadow: 0 0 0 2px var(--primary);
+}
+
 figure:active {
   opacity: 0.7;
 }
@@ -231,7 +235,7 @@ figure > :is(img, .card-picture) {
   margin-bottom: 10px;
 }
 
-figure:has(> img, > .card-picture):not([data-armed])::after {
+figure[data-type='image']:not([data-armed])::after {
   top: auto;
   bottom: 6px;
 }

@@ -94,6 +94,10 @@ function onCompositionEnd({ data }) {
 
 function onKeyDown(event) {
   keyHeld = event.repeat;
+  if (matches(event.target, '.card-label') && (event.key === 'Enter' || event.key === ' ')) {
+    event.preventDefault();
+    return event.target.click();
+  }
   const key = (event.metaKey || event.ctrlKey) && !event.altKey && event.key.toLowerCase();
   if (key !== 'z' && key !== 'y') return;
   event.preventDefault();
