@@ -4,20 +4,11 @@ import { readHtml } from './readHtml';
 import { blockHtml, inlineHtml } from './writeHtml';
 
 export const MAX_PASTE_LENGTH = 2_000_000;
-export const MAX_PASTE_DEPTH = 2_000;
 
-const refusal = (message) => Object.assign(new Error(message), { code: 'paste-refused' });
+const TOO_LONG = 'That is too much to paste at once (over 2 million characters). Paste it in smaller parts.';
 
 function checkLength(source) {
-  if (source.length > MAX_PASTE_LENGTH) {
-    throw refusal('That is too much to paste at once (over 2 million characters). Paste it in smaller parts.');
-  }
-}
-
-function checkDepth(depth) {
-  if (depth > MAX_PASTE_DEPTH) {
-    throw refusal('That page is nested too deeply to paste (over 2,000 levels). Paste it as plain text.');
-  }
+  if (source.length > MAX_PASTE_LENGTH) throw Object.assign(new Error(TOO_LONG), { code: 'paste-refused' });
 }
 
 /** A single paragraph has no block around it, so that it joins the line with the caret. */
@@ -30,7 +21,7 @@ function pasteHtml(blocks, page) {
 
 export function importHtml(html, page) {
   checkLength(html);
-  const foreign = { ...page, pasted: true, onDepth: checkDepth };
+  const foreign = { ...page, pasted: true };
   return pasteHtml(buildBlocks(readHtml(html, foreign), foreign), page);
 }
 

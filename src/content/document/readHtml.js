@@ -12,7 +12,7 @@ const isBlank = (runs) => runs.every(({ text }) => !text.trim());
  * With `page.pasted` the HTML is foreign: its whitespace collapses, and its blank lines and layout are dropped.
  */
 export function readHtml(html, page) {
-  const { pasted, registry, onDepth } = page;
+  const { pasted, registry } = page;
   const entries = [];
   const scopes = [rootScope(page)];
   let scope = scopes[0];
@@ -112,7 +112,6 @@ export function readHtml(html, page) {
     onopentag(tag, attributes) {
       scope = scope.unseen ? scope : enter(tag, attributes);
       scopes.push(scope);
-      onDepth?.(scopes.length);
     },
     onclosetag(tag) {
       // Input that ends inside a tag closes an element that never opened.

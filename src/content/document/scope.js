@@ -63,7 +63,7 @@ export function scopeInside(outer, tag, attributes, page) {
     if (tag === 'td' || tag === 'th') scope.cell = {};
   } else {
     scope.format = formatInside(outer.format, tag, style);
-    scope.style = page.registry.find('style', attributes['data-style']) ?? outer.style;
+    if (tag === 'data') scope.style = page.registry.find('style', attributes.value) ?? outer.style;
     if (tag === 'a') scope.link = linkOf(attributes, page);
     if (outer.block.word && style.get('mso-list') === 'ignore') scope.isMarker = true;
   }

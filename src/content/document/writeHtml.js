@@ -15,11 +15,12 @@ function lineText(nodes) {
   return nodes.map((node) => (kindOf(node) === 'linebreak' ? '\n' : part(node))).join('');
 }
 
+/** A text style is CSS from the site, so the page gets only a key to it, in a tag that browsers do not tidy away. */
 function textHtml(node, registry) {
   let html = escapeHtml(shownText(node));
   if (!html) return '';
   if (node.format) for (const [tag, bit] of FORMAT_TAGS) if (node.format & bit) html = `<${tag}>${html}</${tag}>`;
-  return node.style ? `<span data-style="${registry.share('style', node.style)}">${html}</span>` : html;
+  return node.style ? `<data value="${registry.share('style', node.style)}">${html}</data>` : html;
 }
 
 function linkHtml(node, registry) {
@@ -45,7 +46,7 @@ const lineHtml = (nodes, registry) => inlineHtml(nodes, registry) + (/(?:^|\n)$/
 
 function layoutAttributes({ type, format, indent, direction }) {
   return (
-    (ALIGNMENTS.includes(format) ? ` style="text-align: ${format};"` : '') +
+    (ALIGNMENTS.includes(format) ? ` align="${format}"` : '') +
     (type !== 'listitem' && Number.isInteger(indent) && indent > 0 ? ` data-indent="${indent}"` : '') +
     (direction === 'rtl' ? ' dir="rtl"' : '')
   );
