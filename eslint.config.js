@@ -80,6 +80,6 @@ module.exports = defineConfig([
     files: ['*.config.js', 'plugins/**', 'scripts/**', 'bench/**', 'tests/**'],
     languageOptions: { globals: globals.node },
   },
-  { files: ['scripts/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
+  { files: ['scripts/**'], rules: { 'react-hooks/rules-of-hooks': 'off', 'expo/no-env-var-destructuring': 'off' } },
   { files: ['tests/**'], languageOptions: { globals: globals.jest } },
 ]);

@@ -22,6 +22,10 @@
         display: flex;
         flex: 1;
       }
+      /* A box with hidden overflow would scroll to a field that takes focus while its sheet is sliding in. */
+      [aria-modal] > div {
+        overflow: clip !important;
+      }
     </style>
   </head>
   <body>

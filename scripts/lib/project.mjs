@@ -14,7 +14,7 @@ const QUIET_EXPO = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_NO_TYPESCRI
 
 // Runs a command to its end. If it fails, so does this process, with the same code.
 export function run(command, args, { cwd = ROOT, env, ...options } = {}) {
-  const { status, error } = spawnSync(command, args, {
+  const { status, error, stdout } = spawnSync(command, args, {
     cwd,
     stdio: 'inherit',
     env: { ...process.env, ...QUIET_EXPO, ...env },
@@ -22,6 +22,7 @@ export function run(command, args, { cwd = ROOT, env, ...options } = {}) {
   });
   if (error) console.error(`Could not run ${command}: ${error.message}`);
   if (status !== 0) process.exit(status ?? 1);
+  return stdout;
 }
 
 export const runNode = (script, args = [], options = {}) =>

@@ -1,4 +1,5 @@
 const NAVY = '#215878';
+const DEEP_NAVY = '#143A50';
 const WHITE = '#FFFFFF';
 
 // `line` separates; `outline` marks the edge of a control and keeps a contrast of 3.
@@ -60,7 +61,7 @@ const navy = {
   ...dark,
   page: NAVY,
   surface: '#19465F',
-  sunken: '#143A50',
+  sunken: DEEP_NAVY,
   line: '#3C7090',
   outline: '#8FB6CD',
   ink: WHITE,
@@ -72,6 +73,11 @@ const navy = {
   danger: '#FFCBC5',
   warning: '#FFD699',
   info: '#BFDFFC',
+  primaryTint: DEEP_NAVY,
+  successTint: DEEP_NAVY,
+  dangerTint: DEEP_NAVY,
+  warningTint: DEEP_NAVY,
+  infoTint: DEEP_NAVY,
 };
 
 export const palettes = { light, dark, navy };

@@ -1,5 +1,6 @@
 import { useContext, useLayoutEffect, useState } from 'react';
 import { OverlayContext } from './contexts';
+import { countAsOpen } from './openOverlays';
 
 let lastId = 0;
 
@@ -10,5 +11,6 @@ export default function Overlay({ exitMs = 0, children }) {
   const [id] = useState(() => ++lastId);
   useLayoutEffect(() => host.show(id, children), [host, id, children]);
   useLayoutEffect(() => () => host.hide(id, exitMs), [host, id, exitMs]);
+  useLayoutEffect(() => countAsOpen(), []);
   return null;
 }

@@ -32,7 +32,7 @@ export default function OverlayProvider({ children }) {
 
   return (
     <OverlayContext value={host}>
-      <View className="flex-1 overflow-hidden">
+      <View className="flex-1 web:overflow-clip">
         <View collapsable={false} className="flex-1" {...hiddenIf(Boolean(top))}>
           {children}
         </View>

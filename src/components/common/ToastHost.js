@@ -3,6 +3,7 @@ import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
 import { spacing } from '../../styles';
+import { useAnyOverlayOpen } from './openOverlays';
 import Toast from './Toast';
 
 // Clear of the tab bar and the floating button, or of the editor's rows when the keyboard is up.
@@ -15,14 +16,17 @@ const styles = StyleSheet.create({
 
 export default function ToastHost() {
   const toasts = useSelector((state) => state.feedback.toasts);
-  const { bottom } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
+  // A sheet fills the bottom of the screen, so toasts move to the top while one is open.
+  const atTop = useAnyOverlayOpen();
   if (toasts.length === 0) return null;
 
   return (
     <KeyboardStickyView
+      enabled={!atTop}
       offset={{ opened: bottom + spacing.xl }}
       pointerEvents="box-none"
-      style={[styles.host, { bottom: bottom + CLEARANCE }]}
+      style={[styles.host, atTop ? { top: top + spacing.sm } : { bottom: bottom + CLEARANCE }]}
     >
       {toasts.map((toast) => (
         // A toast with nothing to press lets taps through to the screen.
