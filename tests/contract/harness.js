@@ -4,6 +4,7 @@ import { readFileSync } from 'node:fs';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import { startStandIn } from '../support/standIn';
+import { addRealStaff } from './realStaff';
 
 export const realSite = process.env.GHOST_SITE ? JSON.parse(readFileSync(process.env.GHOST_SITE, 'utf8')) : null;
 
@@ -98,8 +99,8 @@ function withClients(site) {
 }
 
 /**
- * `defineTests(getSite)`: the site has `url`, `adminKey`, `staffToken`, `version`, `isReal`, `now()`, `wait(ms)`, and
- * the clients `api` (integration key) and `staff` (the owner's token). The stand-in's clock jumps in place of waiting.
+ * `defineTests(getSite)`: the site has `url`, `adminKey`, `staffToken`, `version`, `isReal`, `now()`, `wait(ms)`,
+ * `addStaff(role)`, and the clients `api` (integration key) and `staff` (the owner's token). The stand-in's clock jumps in place of waiting.
  */
 export function describeOnSites(name, defineTests) {
   describe(`${name}, on the stand-in`, () => {
@@ -112,7 +113,14 @@ export function describeOnSites(name, defineTests) {
       // The real site under test has neither mail nor analytics set up.
       standIn.site.state.mailIsConfigured = false;
       standIn.site.state.settings.web_analytics_enabled = false;
-      site = withClients({ ...standIn, version, isReal: false, now, wait: async (ms) => void (skipped += ms) });
+      site = withClients({
+        ...standIn,
+        version,
+        isReal: false,
+        addStaff: standIn.site.addStaff,
+        now,
+        wait: async (ms) => void (skipped += ms),
+      });
     });
     afterAll(() => site.close());
     defineTests(() => site);
@@ -122,7 +130,14 @@ export function describeOnSites(name, defineTests) {
   const version = realSite.version ?? 6;
   jest.setTimeout(REAL_TIMEOUT_MS);
   describe(`${name}, on Ghost ${version}`, () => {
-    const site = withClients({ ...realSite, version, isReal: true, now: Date.now, wait: sleep });
+    const site = withClients({
+      ...realSite,
+      version,
+      isReal: true,
+      addStaff: (role) => addRealStaff(site, role),
+      now: Date.now,
+      wait: sleep,
+    });
     defineTests(() => site);
   });
 }

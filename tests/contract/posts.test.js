@@ -56,7 +56,7 @@ describeOnSites('Creating a post', (getSite) => {
     ['a body that is not JSON', { lexical: 'words' }],
     ['no authors', { authors: [] }],
   ])('%s is 422', async (name, fields) => {
-    expect(await getSite().api.add('posts', { title: 'Title', ...fields })).toMatchObject({
+    expect(await getSite().api.add('posts', { title: 'Title', status: 'draft', ...fields })).toMatchObject({
       status: 422,
       error: { type: 'ValidationError' },
     });

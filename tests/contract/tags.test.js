@@ -53,7 +53,7 @@ describeOnSites('Managing tags', (getSite) => {
   });
 
   test.each([
-    ['no name', {}],
+    ['no name', { description: 'x' }],
     ['an empty name', { name: '' }],
     ['a leading comma', { name: ',x' }],
     ['a name over 191 characters', { name: 'x'.repeat(192) }],
