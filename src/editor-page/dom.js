@@ -3,7 +3,7 @@
 export const root = document.getElementById('content');
 
 export const BLOCKS = 'p, h1, h2, h3, h4, h5, h6, blockquote, aside, ul, ol, hr, figure, div, li, pre';
-export const INLINE = 'b, i, s, u, a, code, sub, sup, mark';
+export const INLINE = 'b, i, s, u, a, code, sub, sup, mark, data';
 
 export const matches = (node, selector) => node?.nodeType === Node.ELEMENT_NODE && node.matches(selector);
 export const isText = (node) => node.nodeType === Node.TEXT_NODE;

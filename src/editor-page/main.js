@@ -15,6 +15,7 @@ import { pageHtml, reportFormats, sendText, showPlaceholder } from './report';
 import { focusBody, rememberRange, revealCaret } from './selection';
 import { loadPage, takeSnapshot } from './snapshot';
 import { watchTyping } from './typing';
+import { unfoldGradually } from './unfold';
 
 function configure({ palette, dark, fontScale, readOnly }) {
   const { style } = document.documentElement;
@@ -78,6 +79,7 @@ const setup = JSON.parse(document.getElementById(SETUP_ID).textContent);
 configure(setup.settings);
 describeEditable(setup.placeholder);
 loadPage(setup.html);
+unfoldGradually();
 startHistory(takeSnapshot());
 showPlaceholder();
 watchTyping();

@@ -1,4 +1,5 @@
 import { blockOf, indexOf, isAtom, isList, isText, lineOf, root } from './dom';
+import { unfoldAll } from './unfold';
 
 const selection = document.getSelection();
 const CARET_MARGIN = 32;
@@ -37,6 +38,7 @@ export const caretToEnd = (node) => selection.collapse(...pointOf(leafAt(node, n
 export const caretAfter = (node) => selection.collapse(node.parentNode, indexOf(node) + 1);
 
 export function focusBody() {
+  unfoldAll();
   const range = workingRange()?.cloneRange();
   if (!document.hasFocus()) window.focus();
   root.focus({ preventScroll: true });

@@ -48,6 +48,18 @@ function applyLineShortcut(caret) {
   return true;
 }
 
+// Twice, because WebKit forgets what the next letter was to be when the current key has finished.
+function leaveFormat(format) {
+  const { focusNode, focusOffset } = document.getSelection();
+  const leave = () => {
+    const caret = currentRange();
+    const unmoved = caret?.endContainer === focusNode && caret.endOffset === focusOffset;
+    if (unmoved && activeFormats()[format]) edit(() => toggleFormat(format));
+  };
+  leave();
+  setTimeout(leave);
+}
+
 function applyInlineShortcut({ startContainer: node, startOffset: end }) {
   const typed = node.data.slice(0, end);
   const shortcut = INLINE_SHORTCUTS.find(([pattern]) => pattern.test(typed));
@@ -64,8 +76,8 @@ function applyInlineShortcut({ startContainer: node, startOffset: end }) {
     if (!wasOn) toggleFormat(format);
     tidyPage();
     selection.collapseToEnd();
-    if (!wasOn && activeFormats()[format]) toggleFormat(format);
   });
+  if (!wasOn) leaveFormat(format);
 }
 
 // Called after text is typed. The marks are already a step of undo, so one Undo gives them back as text.

@@ -19,13 +19,6 @@ import {
 // There is no command for inline code, so it is asked for as a typeface and renamed here.
 export const CODE_FACE = 'monospace';
 
-// A line's alignment comes from the site, and is the one style that goes back.
-function dropStyles(element) {
-  const alignment = element.matches(BLOCKS) && element.style.textAlign;
-  if (!alignment) element.removeAttribute('style');
-  else if (element.style.length > 1) element.style.cssText = `text-align: ${alignment}`;
-}
-
 export function tidyInline(block) {
   for (const font of block.querySelectorAll('font')) {
     const code = font.closest('code');
@@ -37,8 +30,8 @@ export function tidyInline(block) {
     unwrap(font);
   }
   for (const strike of block.querySelectorAll('strike')) retag(strike, 's');
-  for (const wrapper of block.querySelectorAll('span:not([data-style]), a a, code code')) unwrap(wrapper);
-  for (const element of [block, ...block.querySelectorAll('[style]')]) dropStyles(element);
+  for (const wrapper of block.querySelectorAll('span, a a, code code')) unwrap(wrapper);
+  for (const element of [block, ...block.querySelectorAll('[style]')]) element.removeAttribute('style');
   for (const element of block.querySelectorAll(INLINE)) {
     if (!holdsContent(element)) element.remove();
   }

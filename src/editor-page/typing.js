@@ -98,6 +98,13 @@ function onKeyDown(event) {
     event.preventDefault();
     return event.target.click();
   }
+  // WebKit sends no beforeinput at the very start of the page, where there is nothing to delete.
+  const atTop = event.key === 'Backspace' && !composing && blockOf(caretLine()) === root.firstChild;
+  const unformat = atTop && deletion('deleteContentBackward');
+  if (unformat) {
+    event.preventDefault();
+    return unformat();
+  }
   const key = (event.metaKey || event.ctrlKey) && !event.altKey && event.key.toLowerCase();
   if (key !== 'z' && key !== 'y') return;
   event.preventDefault();
