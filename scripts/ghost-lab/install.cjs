@@ -34,11 +34,14 @@ function nodeDirFor(run) {
   return privateNodeDir;
 }
 
-/** Yarn's lockfile names a registry; send it to the one that this machine's npm uses. */
-function useOwnRegistry(lockfile) {
+/** Makes Ghost 5 install from this machine's npm registry and nothing else. */
+function prepareForYarn(ghostDir) {
+  const rewrite = (name, change) =>
+    fs.writeFileSync(path.join(ghostDir, name), change(fs.readFileSync(path.join(ghostDir, name), 'utf8')));
   const registry = execFileSync('npm', ['config', 'get', 'registry'], { encoding: 'utf8' }).trim().replace(/\/?$/, '/');
-  const tarball = /(resolved ")https:\/\/[^/]+\/(?=\S+\/-\/)/g;
-  fs.writeFileSync(lockfile, fs.readFileSync(lockfile, 'utf8').replace(tarball, `$1${registry}`));
+  rewrite('yarn.lock', (text) => text.replace(/(resolved ")https:\/\/[^/]+\/(?=\S+\/-\/)/g, `$1${registry}`));
+  // Yarn fetches development dependencies even for production, and some of Ghost's come from git hosts.
+  rewrite('package.json', (text) => JSON.stringify({ ...JSON.parse(text), devDependencies: {} }));
 }
 
 /** Returns the Node binary and the folder to run Ghost from. */
@@ -47,7 +50,7 @@ function installGhost(version = 6) {
   if (!release) throw new Error(`The lab has Ghost ${Object.keys(RELEASES).join(' and ')}, not ${version}`);
   const ghostDir = path.join(home, `ghost-${release.ghost}`);
   const logFile = path.join(home, `install-${version}.log`);
-  const env = { ...process.env };
+  const env = { ...process.env, JOBS: 'max' };
   const run = (cwd, command, ...args) => {
     const log = fs.openSync(logFile, 'a');
     const { status } = spawnSync(command, args, { cwd, env, stdio: ['ignore', log, log] });
@@ -66,7 +69,7 @@ function installGhost(version = 6) {
     run(home, 'npm', 'install', '--prefix', home, release.manager);
     run(home, 'npm', 'pack', `ghost@${release.ghost}`);
     run(home, 'tar', '-xzf', `ghost-${release.ghost}.tgz`, '-C', ghostDir, '--strip-components=1');
-    if (release.command[0] === 'yarn') useOwnRegistry(path.join(ghostDir, 'yarn.lock'));
+    if (release.command[0] === 'yarn') prepareForYarn(ghostDir);
     run(ghostDir, ...release.command);
     fs.writeFileSync(done, '');
   }

@@ -83,12 +83,18 @@ async function provision(url) {
   return { adminKey: key('admin'), contentKey: key('content'), staffToken, owner: OWNER };
 }
 
+/** Empty when there is no such process. Slim Linux images have no ps, and macOS has no /proc. */
+function commandLineOf(pid) {
+  const [command, ...args] =
+    process.platform === 'linux' ? ['cat', `/proc/${pid}/cmdline`] : ['ps', '-ww', '-o', 'args=', '-p', pid];
+  return spawnSync(command, args, { encoding: 'utf8' }).stdout;
+}
+
 async function halt(port) {
   if (!fs.existsSync(inSite(port, 'pid'))) return;
   const pid = fs.readFileSync(inSite(port, 'pid'), 'utf8');
   // A stale file may name a pid that another program now has: end only this site's Ghost.
-  const isRunning = () =>
-    spawnSync('ps', ['-ww', '-o', 'args=', '-p', pid], { encoding: 'utf8' }).stdout.includes(siteFile(port));
+  const isRunning = () => commandLineOf(pid).includes(siteFile(port));
   if (isRunning()) process.kill(Number(pid), 'SIGKILL');
   while (isRunning()) await sleep(50);
 }

@@ -95,7 +95,8 @@ function withClients(site) {
     throw new Error('The site never reached the expected state');
   }
 
-  return { ...site, as, until, api: as(site.adminKey), staff: as(site.staffToken) };
+  const through = (url) => clientFor({ ...site, url }, site.adminKey);
+  return { ...site, as, through, until, api: as(site.adminKey), staff: as(site.staffToken) };
 }
 
 /**
