@@ -9,8 +9,6 @@ module.exports = {
   safelist: Object.keys(colors).map((name) => `text-${name}`),
   presets: [require('nativewind/preset')],
   darkMode: 'class',
-  // With these on, every colour class sets a variable, and on a phone a view that gains one is mounted afresh.
-  corePlugins: { backgroundOpacity: false, borderOpacity: false, textOpacity: false },
   theme: {
     colors: { transparent: 'transparent', ...colors },
     fontSize: Object.fromEntries(
