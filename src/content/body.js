@@ -1,7 +1,5 @@
 import { mobiledocToLexical } from '@tryghost/kg-converters';
-import { dequal } from 'dequal';
 import { elementNode, isEmptyParagraph } from './nodes';
-import { hostOf } from './urls';
 
 const BLANK = { root: elementNode('root', [], { direction: null }) };
 
@@ -61,22 +59,4 @@ export function mapBlocks(lexical, change) {
   const after = before.flatMap((node, index) => change(node, index) ?? []);
   const untouched = after.length === before.length && after.every((node, index) => node === before[index]);
   return untouched ? lexical : withBlocks(body, after);
-}
-
-/** Ghost stores the site's own addresses without their origin and hands them back absolute. */
-function ownUrlsRelative(siteUrl) {
-  const host = hostOf(siteUrl)?.replace(/[.[\]]/g, '\\$&');
-  if (!host) return undefined;
-  const origin = new RegExp(`(?:https?:)?//${host}(?![\\w.:@-])/?`, 'gi');
-  return (key, value) => (typeof value === 'string' && key !== 'text' ? value.replace(origin, '/') : value);
-}
-
-export function sameBody(a, b, siteUrl) {
-  if (a === b) return true;
-  const reviver = ownUrlsRelative(siteUrl);
-  try {
-    return dequal(JSON.parse(a, reviver), JSON.parse(b, reviver));
-  } catch {
-    return false;
-  }
 }

@@ -1,5 +1,5 @@
 export { assetIdOf, assetIdsIn, assetSrc } from './assets';
-export { EMPTY_BODY, appendBlocks, blocksOf, bodyFrom, bodyOf, mapBlocks, sameBody } from './body';
+export { EMPTY_BODY, appendBlocks, blocksOf, bodyFrom, bodyOf, mapBlocks } from './body';
 export { cardFields, describeCard, withCardFields } from './cards';
 export { openDocument } from './document/openDocument';
 export { MAX_PASTE_LENGTH } from './document/paste';
@@ -7,6 +7,7 @@ export { addedHashtags, takeHashtags } from './hashtags';
 export { escapeHtml, htmlToText } from './html';
 export { bookmarkNode, fillBookmark, imageNode, isBareBookmark } from './nodes';
 export { paragraphsFrom, quoteFrom } from './plainText';
+export { sameBody } from './sameBody';
 export { findMatch, foldText } from './search';
 export { countWords, readingMinutes, summarize } from './summary';
 export { safeUrl } from './urls';

@@ -3,7 +3,8 @@ import { httpUrl } from './urls';
 
 const LINE_END = /\r\n|[\r\u0085\u2029\f]/g;
 const SOFT_LINE_END = /[\u2028\v]/;
-const UNPRINTABLE = /[\0-\x08\x0e-\x1f\x7f\ufeff\ufffc]/g;
+// Terminal colour codes, then control characters.
+const UNPRINTABLE = /\x1b\[[\d;]*m|[\0-\x08\x0e-\x1f\x7f\ufeff\ufffc]/g;
 const URL_IN_TEXT = /https?:\/\/[^\s<>"“”、。「」（）]+/gi;
 
 /** Drops the punctuation of the sentence around an address, but not a bracket that the address opened. */

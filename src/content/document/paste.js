@@ -5,6 +5,7 @@ import { blockHtml, inlineHtml } from './writeHtml';
 
 export const MAX_PASTE_LENGTH = 2_000_000;
 
+const EMBEDDED_PICTURE = / src="data:[\w/+.-]+;base64,[\w+/=]*"/g;
 const TOO_LONG = 'That is too much to paste at once (over 2 million characters). Paste it in smaller parts.';
 
 function checkLength(source) {
@@ -19,7 +20,9 @@ function pasteHtml(blocks, page) {
   return blocks.map(({ node }) => blockHtml(node, page)).join('');
 }
 
-export function importHtml(html, page) {
+export function importHtml(source, page) {
+  // Embedded pictures are dropped anyway, so they do not count towards the limit.
+  const html = source.replace(EMBEDDED_PICTURE, '');
   checkLength(html);
   const foreign = { ...page, pasted: true };
   return pasteHtml(buildBlocks(readHtml(html, foreign), foreign), page);

@@ -14,8 +14,8 @@ const isBlank = (runs) => runs.every(({ text }) => !text.trim());
 export function readHtml(html, page) {
   const { pasted, registry } = page;
   const entries = [];
-  const scopes = [rootScope(page)];
-  let scope = scopes[0];
+  const open = [];
+  let scope = rootScope(page);
   let runs = [];
   let openedBy = null;
   let pendingSpace = null;
@@ -110,15 +110,15 @@ export function readHtml(html, page) {
 
   new Parser({
     onopentag(tag, attributes) {
-      scope = scope.unseen ? scope : enter(tag, attributes);
-      scopes.push(scope);
+      open.push({ tag, outer: scope });
+      if (!scope.unseen) scope = enter(tag, attributes);
     },
-    onclosetag(tag) {
-      // Input that ends inside a tag closes an element that never opened.
-      if (scopes.length === 1) return;
-      scopes.pop();
-      leave(tag, scopes[scopes.length - 1]);
-      scope = scopes[scopes.length - 1];
+    onclosetag() {
+      // Input that ends inside a tag closes one element more than it opened.
+      if (!open.length) return;
+      const { tag, outer } = open.pop();
+      leave(tag, outer);
+      scope = outer;
     },
     ontext: addText,
   }).end(html);

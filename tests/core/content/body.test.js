@@ -70,6 +70,8 @@ describe('sameBody', () => {
   test.each([
     ['/blog/about/', true],
     ['http://example.com/blog/about/', true],
+    ['/blog/x/..//%61bout/', true],
+    ['/about/', true],
     ['/blog/other/', false],
     ['https://example.com.example/blog/about/', false],
   ])("%s as the site's own address: %s", (url, same) => {

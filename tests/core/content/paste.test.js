@@ -84,6 +84,14 @@ describe('HTML', () => {
     ).toEqual([{ type: 'codeblock', version: 1, code: 'if (a < b) {\n  go();\n}', language: 'js', caption: '' }]);
   });
 
+  test('HTML cut off inside a tag keeps its text', () => {
+    expect(pastedBlocks('<pre>go()<span class="')).toMatchObject([{ code: 'go()' }]);
+  });
+
+  test('a large embedded picture does not stop the text around it', () => {
+    expect(fromHtml(`Text<img src="data:image/png;base64,${'A'.repeat(MAX_PASTE_LENGTH)}">`)).toBe('Text');
+  });
+
   test('a picture on the web becomes an image card with its caption', () => {
     const html =
       '<figure><img src="https://example.com/a.jpg" alt="Pier" width="40" height="30"><figcaption>By <i>Ann</i></figcaption></figure>';
@@ -126,6 +134,7 @@ describe('text', () => {
   test.each([
     [' <b> & more ', ' &lt;b&gt; &amp; more '],
     ['a line\n', 'a line'],
+    ['\x1b[32mpassed\x1b[0m', 'passed'],
     ['a\u2028b', 'a<br>b'],
     ['(see https://example.com/a_(b)).', '(see <a href="https://example.com/a_(b)">https://example.com/a_(b)</a>).'],
   ])('%j joins the line', (text, html) => expect(fromText(text)).toBe(html));
