@@ -1,26 +1,13 @@
 import { parseBody, withBlocks } from './body';
-import { FORMATS, childrenOf, kindOf, stringOf } from './nodes';
+import { childrenOf } from './nodes';
+import { OPAQUE, keepStart, proseOf, withoutCharacters } from './prose';
 
 const MAX_LENGTH = 50;
-// Stands in for code, links and unknown nodes: not a space, not punctuation, and not part of a name.
-const OPAQUE = '\ufffc';
 const HASHTAG =
   /(^|[\s([{<"'“‘„‚«‹¿¡（「『【〈《、。])#([\p{L}\p{N}_-](?:[\p{L}\p{M}\p{N}_-]|[\u200c\u200d](?=\p{L}))*)/gu;
 const URL_IN_TEXT = /(?::\/\/|\bwww\.)\S+/g;
 
 const keyOf = (name) => name.normalize('NFC').toLowerCase();
-
-const isContainer = (node) => kindOf(node) && kindOf(node) !== 'link' && Array.isArray(node.children);
-
-/** A block's prose. A text node gives one character for each of its own, so that positions carry back. */
-function proseOf(node) {
-  const kind = kindOf(node);
-  if (kind === 'linebreak') return '\n';
-  if (kind === 'text')
-    return node.format & FORMATS.code ? OPAQUE.repeat(stringOf(node.text).length) : stringOf(node.text);
-  if (!isContainer(node)) return OPAQUE;
-  return (kind === 'listitem' ? '\n' : '') + node.children.map(proseOf).join('');
-}
 
 function hashtagsIn(prose) {
   if (!prose.includes('#')) return [];
@@ -76,37 +63,65 @@ function closingRun(prose, surplus) {
   return run.reverse();
 }
 
-/** The nodes that make up the first `budget.left` characters of their prose. */
-function keepStart(nodes, budget) {
-  const kept = [];
-  for (const node of nodes) {
-    if (budget.left <= 0) break;
-    if (isContainer(node)) {
-      if (kindOf(node) === 'listitem') budget.left -= 1;
-      kept.push({ ...node, children: keepStart(node.children, budget) });
-    } else {
-      kept.push(kindOf(node) === 'text' ? { ...node, text: stringOf(node.text).slice(0, budget.left) } : node);
-      budget.left -= proseOf(node).length;
-    }
-  }
+function finalLineOf(blocks, surplus) {
+  let index = blocks.length - 1;
+  while (!proseOf(blocks[index]).trim()) index -= 1;
+  const prose = proseOf(blocks[index]);
+  return { index, prose, run: closingRun(prose, new Map(surplus)) };
+}
+
+/** The blocks up to a position in the final line, less the spaces and blank lines before it. */
+function endingAt(blocks, { index, prose }, position) {
+  const rest = keepStart([blocks[index]], { left: prose.slice(0, position).trimEnd().length });
+  const kept = blocks.slice(0, index).concat(rest);
+  while (kept.length && !proseOf(kept[kept.length - 1]).trim()) kept.pop();
   return kept;
 }
 
 /** The body as it is published, the tags that its added hashtags give, and which of them left the final line. */
 export function takeHashtags(lexical, previousLexical) {
   const { body, surplus, tags } = findAdded(lexical, previousLexical);
-  if (!tags.length) return { lexical, tags, moved: [] };
+  const line = tags.length ? finalLineOf(body.root.children, surplus) : null;
+  if (!line?.run.length) return { lexical, tags, moved: [] };
+  const leaving = new Set(line.run.map(({ name }) => keyOf(name)));
+  return {
+    lexical: withBlocks(body, endingAt(body.root.children, line, line.run[0].start)),
+    tags,
+    moved: tags.filter((name) => leaving.has(keyOf(name))),
+  };
+}
 
-  const blocks = body.root.children;
-  let last = blocks.length - 1;
-  while (!proseOf(blocks[last]).trim()) last -= 1;
-  const prose = proseOf(blocks[last]);
-  const run = closingRun(prose, surplus);
-  if (!run.length) return { lexical, tags, moved: [] };
+/**
+ * The body with a hashtag undone: it leaves the run that ends the final line, and elsewhere loses only its #.
+ * With `previousLexical`, as many as that body had are left alone, counting from the top.
+ */
+export function withoutHashtag(lexical, name, previousLexical) {
+  const { body, surplus } = findAdded(lexical, previousLexical);
+  const isTarget = (hashtag) => keyOf(hashtag.name) === keyOf(name);
+  let left = surplus.get(keyOf(name));
+  if (!(left > 0)) return lexical;
 
-  const rest = keepStart([blocks[last]], { left: prose.slice(0, run[0].start).trimEnd().length });
-  const kept = blocks.slice(0, last).concat(rest);
-  while (kept.length && !proseOf(kept[kept.length - 1]).trim()) kept.pop();
-  const leaving = new Set(run.map(({ name }) => keyOf(name)));
-  return { lexical: withBlocks(body, kept), tags, moved: tags.filter((name) => leaving.has(keyOf(name))) };
+  let blocks = body.root.children;
+  const line = finalLineOf(blocks, surplus);
+  const { run } = line;
+  const staying = run.filter((hashtag) => !isTarget(hashtag));
+  const lastStaying = staying[staying.length - 1];
+  if (run.length && lastStaying !== run[run.length - 1]) {
+    const end = lastStaying?.end ?? run[0].start;
+    left -= run.filter(({ start }) => start >= end).length;
+    blocks = endingAt(blocks, line, end);
+  }
+  const nextInRun = new Map(run.map(({ start }, index) => [start, run[index + 1]?.start]));
+
+  for (let index = blocks.length - 1; index >= 0 && left > 0; index -= 1) {
+    const found = hashtagsIn(proseOf(blocks[index])).filter(isTarget).slice(-left);
+    const cuts = new Set();
+    for (const { start } of found) {
+      const end = (index === line.index && nextInRun.get(start)) || start + 1;
+      for (let at = start; at < end; at += 1) cuts.add(at);
+    }
+    if (cuts.size) [blocks[index]] = withoutCharacters([blocks[index]], cuts);
+    left -= found.length;
+  }
+  return withBlocks(body, blocks);
 }

@@ -3,7 +3,7 @@ export { EMPTY_BODY, appendBlocks, blocksOf, bodyFrom, bodyOf, mapBlocks } from 
 export { cardFields, describeCard, withCardFields } from './cards';
 export { openDocument } from './document/openDocument';
 export { MAX_PASTE_LENGTH } from './document/paste';
-export { addedHashtags, takeHashtags } from './hashtags';
+export { addedHashtags, takeHashtags, withoutHashtag } from './hashtags';
 export { escapeHtml, htmlToText } from './html';
 export { bookmarkNode, fillBookmark, imageNode, isBareBookmark } from './nodes';
 export { paragraphsFrom, quoteFrom } from './plainText';

@@ -1,4 +1,4 @@
-import { EMPTY_BODY, addedHashtags, takeHashtags } from '../../../src/content';
+import { EMPTY_BODY, addedHashtags, takeHashtags, withoutHashtag } from '../../../src/content';
 import { LINEBREAK, body, bullets, link, paragraph, text } from './samples';
 
 describe('what is a hashtag', () => {
@@ -68,5 +68,29 @@ describe('the final line', () => {
 
   test('a body of only hashtags becomes an empty one', () => {
     expect(takeHashtags(body('#a #A #b'))).toEqual({ lexical: EMPTY_BODY, tags: ['a', 'b'], moved: ['a', 'b'] });
+  });
+});
+
+describe('removing the hashtag #a', () => {
+  test.each([
+    [['Hi #a #b'], ['Hi #b']],
+    [['Hi #b, #A'], ['Hi #b']],
+    [['#b #a, #c #a'], ['#b #c']],
+    [
+      ['I love #a.', '#ab', '#a'],
+      ['I love a.', '#ab'],
+    ],
+    [
+      ['#a #b', 'More'],
+      ['a #b', 'More'],
+    ],
+    [[bullets('x', 'So #a too')], [bullets('x', 'So a too')]],
+    [[paragraph('#', text('a', 1), ' ', text('#a', 16))], [paragraph(text('a', 1), ' ', text('#a', 16))]],
+    [['#a'], []],
+    [['Only #b'], ['Only #b']],
+  ])('%#', (before, after) => expect(withoutHashtag(body(...before), 'a')).toBe(body(...after)));
+
+  test("leaves the site's own use of it alone", () => {
+    expect(withoutHashtag(body('Old #a.', 'New #a.'), 'a', body('Old #a.'))).toBe(body('Old #a.', 'New a.'));
   });
 });
