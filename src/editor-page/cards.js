@@ -1,5 +1,5 @@
 import { tell } from './bridge';
-import { closest, isAtom, isEmpty, parse, root } from './dom';
+import { closest, indexOf, isAtom, isEmpty, parse, root } from './dom';
 import { edit } from './edits';
 import { rewriteHistory } from './history';
 import { reportChange, sendText } from './report';
@@ -44,13 +44,13 @@ export function deleteTowards(atom, { held }) {
       line.remove();
     });
   }
-  if (atom.nodeName === 'HR' || (armed?.atom === atom && !held)) {
+  if (atom.nodeName === 'HR' || (armed?.index === indexOf(atom) && !held)) {
     disarm();
     return edit(() => removeAtom(atom));
   }
   disarm();
   const { startContainer, startOffset } = currentRange();
-  armed = { atom, container: startContainer, offset: startOffset };
+  armed = { atom, index: indexOf(atom), container: startContainer, offset: startOffset };
   atom.setAttribute('data-armed', '');
 }
 

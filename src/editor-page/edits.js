@@ -27,6 +27,10 @@ export function beginEdit() {
 
 const countPaywalls = (blocks) => blocks.filter((block) => /^<figure[^>]* data-type="paywall"/.test(block)).length;
 
+const isGap = (block) => block.startsWith('<p data-gap');
+
+export const paywallIsGone = () => countPaywalls(currentStep().snapshot) > countPaywalls(takeSnapshot());
+
 function show({ snapshot, selection }) {
   showSnapshot(snapshot);
   restoreSelection(selection);
@@ -46,7 +50,11 @@ export function commit({ typing = false, reveal = true } = {}) {
   if (!caretLine() && document.activeElement === root) caretToEnd(root.lastChild);
   const snapshot = takeSnapshot();
   const { start, removed, added } = difference(currentStep().snapshot, snapshot);
-  if (removed.length + added.length === 0) return reportFormats();
+  // Gaps come and go by themselves, which is nothing to save or to undo.
+  if ([...removed, ...added].every(isGap)) {
+    if (removed.length + added.length > 0) currentStep().snapshot = snapshot;
+    return reportFormats();
+  }
 
   const withinBlock = typing && removed.length === 1 && added.length === 1;
   const step = {

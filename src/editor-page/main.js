@@ -2,6 +2,7 @@
 import { obey, tell } from './bridge';
 import { disarm, disarmIfCaretMoved, fillCard, removeCard, replaceCard, watchCards } from './cards';
 import { watchClipboard } from './clipboard';
+import { afterComposition } from './composition';
 import { closest, root } from './dom';
 import { edit, redo, removePaywall, undo } from './edits';
 import { toggleFormat } from './formats';
@@ -68,7 +69,7 @@ const commands = {
   removeLink: () => edit(removeLink),
   replaceCard,
   removeCard,
-  fillCard,
+  fillCard: (card) => afterComposition(() => fillCard(card)),
   removePaywall,
   showPreview,
   undo,

@@ -30,7 +30,9 @@ export function tidyInline(block) {
     unwrap(font);
   }
   for (const strike of block.querySelectorAll('strike')) retag(strike, 's');
-  for (const wrapper of block.querySelectorAll('span, a a, code code')) unwrap(wrapper);
+  for (const link of block.querySelectorAll('a a')) liftOut(link, link.parentNode.closest('a'));
+  // A keyboard's sticker is an img that could never be saved.
+  for (const wrapper of block.querySelectorAll('span, code code, img')) unwrap(wrapper);
   for (const element of [block, ...block.querySelectorAll('[style]')]) element.removeAttribute('style');
   for (const element of block.querySelectorAll(INLINE)) {
     if (!holdsContent(element)) element.remove();

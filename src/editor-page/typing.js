@@ -1,8 +1,9 @@
 // Keys are read from beforeinput and input: Android keyboards send no key codes.
 import { deleteTowards, disarm } from './cards';
 import { offerPaste } from './clipboard';
+import { isComposing, releaseWaitingChanges, setComposing } from './composition';
 import { blockOf, isAtom, isEmpty, matches, root } from './dom';
-import { beginEdit, commit, edit, isCommandRunning, redo, revertEdit, undo } from './edits';
+import { beginEdit, commit, edit, isCommandRunning, paywallIsGone, redo, revertEdit, undo } from './edits';
 import { setLineTag } from './formats';
 import { insertLineBreak } from './insert';
 import { reportChange } from './report';
@@ -14,8 +15,7 @@ import { isBetweenWalls } from './tidy';
 const LONGEST_TYPED_TEXT = 2000;
 
 let keyHeld = false;
-let composing = false;
-let afterUncancellable = null;
+let uncancelled = null;
 
 const makeParagraph = (line) => keepingSelection(() => setLineTag(line, 'p'));
 
@@ -37,11 +37,12 @@ function deletion(inputType) {
 }
 
 // What the page does in place of the browser's own handling of an input, if anything.
-function replacementFor({ inputType, data }) {
+function replacementFor({ inputType, data, isComposing: midWord }) {
   if (inputType === 'historyUndo') return undo;
   if (inputType === 'historyRedo') return redo;
-  if (inputType === 'insertLineBreak') return () => edit(insertLineBreak);
   if (/^delete.*(Backward|Forward)$/.test(inputType)) return deletion(inputType);
+  if (midWord) return null;
+  if (inputType === 'insertLineBreak') return () => edit(insertLineBreak);
   if (inputType === 'insertText' && data && (data.length > LONGEST_TYPED_TEXT || /^https?:\/\/\S+$/.test(data))) {
     return () => offerPaste({ text: data });
   }
@@ -50,9 +51,11 @@ function replacementFor({ inputType, data }) {
 
 function onBeforeInput(event) {
   if (isCommandRunning()) return;
-  if (!composing) beginEdit();
-  const replacement = event.isComposing ? null : replacementFor(event);
-  afterUncancellable = event.cancelable ? null : replacement;
+  const replacement = replacementFor(event);
+  // Some Android keyboards cannot be refused. What they do is taken back afterwards, as far as this point.
+  if (replacement && !event.cancelable) commit({ typing: 'insert' });
+  if (replacement || !isComposing()) beginEdit();
+  uncancelled = replacement && !event.cancelable ? event : null;
   if (!replacement) {
     disarm();
     // Otherwise both halves would be gaps, and neither saved.
@@ -71,25 +74,26 @@ function finishTyping(inputType, text) {
   if (deleting && matches(line, 'p') && isEmpty(line) && isBetweenWalls(line)) line.setAttribute('data-gap', '');
   commit({ typing: deleting ? 'delete' : 'insert' });
   if (inputType === 'insertText' && text) applyShortcuts(text);
+  releaseWaitingChanges();
 }
 
 function onInput(event) {
   if (isCommandRunning()) return;
-  composing = event.isComposing;
-  if (composing) {
+  setComposing(event.isComposing);
+  if (uncancelled) {
+    revertEdit();
+    replacementFor(uncancelled)?.();
+    uncancelled = null;
+  } else if (event.isComposing && !paywallIsGone()) {
     reportChange();
     revealCaret();
-  } else if (afterUncancellable) {
-    revertEdit();
-    afterUncancellable();
-    afterUncancellable = null;
   } else finishTyping(event.inputType, event.data);
 }
 
 function onCompositionEnd({ data }) {
-  composing = false;
+  setComposing(false);
   // The keyboard may open its next composition in the same breath.
-  setTimeout(() => composing || finishTyping('insertText', data));
+  setTimeout(() => isComposing() || finishTyping('insertText', data));
 }
 
 function onKeyDown(event) {
@@ -99,7 +103,7 @@ function onKeyDown(event) {
     return event.target.click();
   }
   // WebKit sends no beforeinput at the very start of the page, where there is nothing to delete.
-  const atTop = event.key === 'Backspace' && !composing && blockOf(caretLine()) === root.firstChild;
+  const atTop = event.key === 'Backspace' && !isComposing() && blockOf(caretLine()) === root.firstChild;
   const unformat = atTop && deletion('deleteContentBackward');
   if (unformat) {
     event.preventDefault();
@@ -126,7 +130,7 @@ export function watchTyping() {
   intercept('input', onInput);
   intercept('compositionstart', () => {
     beginEdit();
-    composing = true;
+    setComposing(true);
   });
   intercept('compositionend', onCompositionEnd);
   intercept('keydown', onKeyDown);

@@ -86,6 +86,7 @@ export default function BodyEditor({
       {readOnly ? null : (
         <FormatRow
           session={session}
+          addingImages={insertions.addingImages}
           onImage={insertions.addImages}
           onLink={openLinkSheet}
           onLinkCard={() => openSheet({ kind: 'linkCard' })}

@@ -34,7 +34,6 @@ export default function EditorPage({ session, readOnly }) {
       useContainer={false}
       style={{ backgroundColor: colors.surface }}
       allowsLinkPreview={false}
-      setSupportMultipleWindows={false}
       thirdPartyCookiesEnabled={false}
       onMessage={receive}
       onContentProcessDidTerminate={reopen}

@@ -12,7 +12,7 @@ const QUOTE_MARK = { fontFamily: fonts.bold, fontSize: 34, lineHeight: 44, paddi
 // In a browser, pressing a button would take the focus, and the caret with it, from the page.
 const keepCaret = (event) => event.preventDefault();
 
-export default function FormatRow({ session, onImage, onLink, onLinkCard, onAiEdit }) {
+export default function FormatRow({ session, addingImages, onImage, onLink, onLinkCard, onAiEdit }) {
   const [active, setActive] = useState({});
   usePageEvent(session, 'formats', setActive);
 
@@ -23,7 +23,11 @@ export default function FormatRow({ session, onImage, onLink, onLinkCard, onAiEd
     <View role="toolbar" aria-label="Formatting" className="flex-row bg-bar py-1" onMouseDown={keepCaret}>
       <ScrollView horizontal keyboardShouldPersistTaps="always" showsHorizontalScrollIndicator={false}>
         <View className="flex-row px-1">
-          <FormatButton label="Add image" icon="image-outline" onPress={onImage} />
+          <FormatButton
+            label="Add image"
+            icon={addingImages ? 'hourglass-outline' : 'image-outline'}
+            onPress={onImage}
+          />
           <FormatButton label="Bold" glyph="B" glyphStyle={BOLD} {...toggle('bold')} />
           <FormatButton label="Italic" glyph="I" glyphStyle={SLANTED} {...toggle('italic')} />
           <FormatButton label="Link" icon="link" selected={Boolean(active.link)} onPress={onLink} />

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { assetSrc, bookmarkNode, fillBookmark, imageNode, isBareBookmark, safeUrl } from '../../../content';
 import useFeedback from '../../../hooks/useFeedback';
 import usePageEvent from './usePageEvent';
@@ -9,6 +10,7 @@ const pastedAddress = (text) => (/^https?:\/\/\S{1,2000}$/i.test(text.trim()) ? 
 // Everything that enters the page from outside it: photos, link cards and pastes.
 export default function useInsertions(session, { siteUrl, pickImages, loadPreview, fetchLink }) {
   const { toast } = useFeedback();
+  const [addingImages, setAddingImages] = useState(false);
   const { doc, send } = session;
   const refuse = ({ message }) => toast({ message, tone: 'danger' });
 
@@ -34,6 +36,7 @@ export default function useInsertions(session, { siteUrl, pickImages, loadPrevie
   }
 
   async function addImages() {
+    setAddingImages(true);
     try {
       const photos = await pickImages();
       const nodes = photos.map(({ id, width, height }) => imageNode({ src: assetSrc(id), width, height }));
@@ -41,12 +44,13 @@ export default function useInsertions(session, { siteUrl, pickImages, loadPrevie
     } catch (error) {
       refuse(error);
     }
+    setAddingImages(false);
   }
 
   usePageEvent(session, 'paste', ({ html, text, hasFiles, onEmptyLine, overText }) => {
     const url = pastedAddress(text);
     if (url && onEmptyLine) return addLinkCard(url);
-    if (url) return send('setLink', { url, text: overText ? null : text.trim() });
+    if (url && overText) return send('setLink', { url });
     if (hasFiles && !html && !text)
       return toast({ message: 'Use Add image to put a photo in the post.', tone: 'info' });
     try {
@@ -60,5 +64,5 @@ export default function useInsertions(session, { siteUrl, pickImages, loadPrevie
     send('showPreview', { id, uri: await loadPreview(id).catch(() => null) });
   });
 
-  return { addImages, addLinkCard, replaceCard };
+  return { addImages, addingImages, addLinkCard, replaceCard };
 }
