@@ -1,4 +1,6 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
@@ -64,6 +66,25 @@ test('a sheet opens as another closes, and hides the screen under it until it is
   await press('Close');
   expect(button('Save')).toBeNull();
   expect(button('More')).toBeOnTheScreen();
+});
+
+test('a sheet steps aside for a screen pushed over its own, and returns with it', async () => {
+  const Stack = createStackNavigator();
+  const navigation = createNavigationContainerRef();
+  await renderWithKit(
+    <NavigationContainer ref={navigation}>
+      <Stack.Navigator screenOptions={{ headerShown: false, animation: 'none' }}>
+        <Stack.Screen name="Tags" component={Rename} />
+        <Stack.Screen name="Upgrade">{() => <Button label="Buy" />}</Stack.Screen>
+      </Stack.Navigator>
+    </NavigationContainer>,
+  );
+  await press('More');
+  await act(async () => navigation.navigate('Upgrade'));
+  expect(button('Rename')).toBeNull();
+  expect(button('Buy')).toBeOnTheScreen();
+  await act(async () => navigation.goBack());
+  expect(button('Rename')).toBeOnTheScreen();
 });
 
 test('a form in a sheet shows its error, then submits what was typed', async () => {

@@ -1,12 +1,18 @@
+import useScreenInFront from '../../hooks/useScreenInFront';
 import Overlay from './Overlay';
 import SheetPanel, { SLIDE_MS } from './SheetPanel';
 
-// The content is drawn by OverlayProvider, so it sees the app's contexts and not those of its screen.
-export default function Sheet({ visible, ...props }) {
-  if (!visible) return null;
+// A sheet steps aside while another screen, such as Upgrade, covers its own, and returns with it.
+function OpenSheet(props) {
+  if (!useScreenInFront()) return null;
   return (
     <Overlay exitMs={SLIDE_MS}>
       <SheetPanel {...props} />
     </Overlay>
   );
+}
+
+// The content is drawn by OverlayProvider, so it sees the app's contexts and not those of its screen.
+export default function Sheet({ visible, ...props }) {
+  return visible ? <OpenSheet {...props} /> : null;
 }
