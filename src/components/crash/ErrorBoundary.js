@@ -1,0 +1,3 @@
+export default function ErrorBoundary({ children }) {
+  return children;
+}

@@ -1,0 +1,3 @@
+import { defineTable } from './table';
+
+export const pulls = defineTable('pulls', { flags: ['archiveDone'] });

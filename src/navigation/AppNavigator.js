@@ -1,0 +1,43 @@
+import { createStackNavigator } from '@react-navigation/stack';
+
+import useAccount from '../hooks/useAccount';
+import TabNavigator from './TabNavigator';
+
+const Stack = createStackNavigator();
+
+// Loaded when first shown, so that launch pays only for the timeline.
+const SCREENS = {
+  Editor: () => require('../screens/editor/EditorScreen').default,
+  Outbox: () => require('../screens/sync/OutboxScreen').default,
+  Conflict: () => require('../screens/sync/ConflictScreen').default,
+  History: () => require('../screens/history/HistoryScreen').default,
+  Comments: () => require('../screens/comments/CommentsScreen').default,
+  SocialThread: () => require('../screens/social/SocialThreadScreen').default,
+  SocialPeople: () => require('../screens/social/SocialPeopleScreen').default,
+  ResourceList: () => require('../screens/manage/ResourceListScreen').default,
+  ResourceForm: () => require('../screens/manage/ResourceFormScreen').default,
+  Connect: () => require('../screens/setup/SetupScreen').default,
+  Upgrade: () => require('../screens/upgrade/UpgradeScreen').default,
+};
+
+// A list under a detached screen loses its size on the web, and then mounts every row.
+const SCREEN_OPTIONS = { headerShown: false, detachPreviousScreen: false, cardStyle: { flex: 1 } };
+
+export default function AppNavigator() {
+  const { account } = useAccount();
+  return (
+    <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+      {account ? (
+        // A new key drops every screen of the account before, so that nothing of it can show under another.
+        <Stack.Group navigationKey={account.id}>
+          <Stack.Screen name="Tabs" component={TabNavigator} />
+          {Object.entries(SCREENS).map(([name, load]) => (
+            <Stack.Screen key={name} name={name} getComponent={load} />
+          ))}
+        </Stack.Group>
+      ) : (
+        <Stack.Screen name="Setup" getComponent={SCREENS.Connect} />
+      )}
+    </Stack.Navigator>
+  );
+}

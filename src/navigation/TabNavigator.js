@@ -1,0 +1,22 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+
+import useAccount from '../hooks/useAccount';
+import TimelineScreen from '../screens/timeline/TimelineScreen';
+import TabBar from './TabBar';
+
+const Tab = createBottomTabNavigator();
+
+const tabBar = (props) => <TabBar {...props} />;
+
+export default function TabNavigator() {
+  const { isStaff } = useAccount();
+  return (
+    <Tab.Navigator tabBar={tabBar} screenOptions={{ headerShown: false }}>
+      <Tab.Screen name="Timeline" component={TimelineScreen} />
+      <Tab.Screen name="Stats" getComponent={() => require('../screens/stats/StatsScreen').default} />
+      {isStaff && <Tab.Screen name="Social" getComponent={() => require('../screens/social/SocialScreen').default} />}
+      <Tab.Screen name="Manage" getComponent={() => require('../screens/manage/ManageScreen').default} />
+      <Tab.Screen name="Settings" getComponent={() => require('../screens/settings/SettingsScreen').default} />
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,26 @@
+const linking = {
+  prefixes: ['blogeditor://'],
+  config: {
+    initialRouteName: 'Tabs',
+    screens: {
+      Tabs: {
+        path: '',
+        screens: { Timeline: '', Stats: 'stats', Social: 'social', Manage: 'manage', Settings: 'settings' },
+      },
+      Editor: 'write/:localId?',
+      Outbox: 'outbox',
+      Conflict: 'conflict/:localId',
+      History: 'history/:localId',
+      Comments: 'comments',
+      SocialThread: 'thread',
+      SocialPeople: 'people',
+      ResourceList: 'manage/:kind',
+      ResourceForm: 'manage/:kind/edit',
+      Connect: 'connect',
+      Upgrade: 'upgrade',
+      Setup: 'setup',
+    },
+  },
+};
+
+export default linking;

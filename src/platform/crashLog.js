@@ -1,0 +1,3 @@
+export function createCrashLog(settings) {
+  return { report: (error) => settings.get().crashReporting && console.error(error) };
+}

@@ -1,0 +1,42 @@
+import { isLive } from '../content/postFields';
+import { UserError } from '../utils/errors';
+
+export const lateScheduleError = () =>
+  new UserError('Its scheduled time passed before it reached the site. Choose a new time, or publish it now.', {
+    code: 'lateSchedule',
+  });
+
+const toDraft = (site) => ({ values: { status: 'draft', ...(site.status === 'scheduled' && { publishedAt: null }) } });
+
+function isMailingAsAsked({ newsletter }, site) {
+  if (!newsletter || !site.newsletter) return !newsletter && !site.newsletter;
+  const { id, segment, emailOnly } = newsletter;
+  return id === site.newsletter.id && segment === site.emailSegment && emailOnly === site.emailOnly;
+}
+
+/**
+ * The next change of status on the way to `intent`, or null when there is none.
+ * `isFinal` is false for a stop at draft, which Ghost requires between published and scheduled
+ * and before a scheduled post's newsletter can change.
+ */
+export function planStatus(intent, site, now) {
+  if (!intent) return null;
+  if (intent.status === 'draft') return site.status === 'draft' ? null : { ...toDraft(site), isFinal: true };
+  if (isLive(site.status) && !intent.viaDraft) return null;
+
+  const needsDraft = isLive(site.status) || (site.status === 'scheduled' && !isMailingAsAsked(intent, site));
+  const isSchedule = intent.status === 'scheduled';
+  if (isSchedule && !needsDraft && site.status === 'scheduled' && Date.parse(site.publishedAt) === intent.publishAt) {
+    return null;
+  }
+  if (isSchedule && intent.publishAt <= now) throw lateScheduleError();
+  if (needsDraft) return { ...toDraft(site), isFinal: false };
+
+  const values = { status: intent.status };
+  if (isSchedule) values.publishedAt = new Date(intent.publishAt).toISOString();
+  // Otherwise Ghost would publish it under a date that has not come yet.
+  else if (site.status === 'scheduled' || site.publishedAt > site.updatedAt) values.publishedAt = null;
+  const emailOnly = Boolean(intent.newsletter?.emailOnly);
+  if (emailOnly !== site.emailOnly) values.emailOnly = emailOnly;
+  return { values, newsletter: intent.newsletter, isFinal: true };
+}

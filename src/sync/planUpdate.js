@@ -1,0 +1,51 @@
+import { effectivePatch } from '../content/patch';
+import { queuedVersion } from '../content/postRecord';
+import { isEmpty, keepEntries } from '../utils/collections';
+import { footerWithout, hasMarker } from './marker';
+import { planStatus } from './planStatus';
+import { plannedSlug } from './slug';
+import { tagsToSend } from './tags';
+
+// A change to these alone may leave updated_at where it was, and a stale copy of it may be accepted.
+const UNGUARDED = ['tags', 'featureImageAlt', 'featureImageCaption', 'emailOnly', 'authors', 'slug'];
+
+const without = (object, ...names) => keepEntries(object, (_value, name) => !names.includes(name));
+
+/** A trailing space stores the same body, yet counts as a change: it moves updated_at and makes a stale copy collide. */
+function guardedBody(values, storedBody) {
+  const [[format, body]] = Object.entries(values.lexical ? { lexical: values.lexical } : storedBody);
+  return { [format]: `${body} ` };
+}
+
+/**
+ * The next update that brings the site's post (`record.base`, just read) to what was queued. Null when nothing is left.
+ * `delivers` is the part of the op that a 200 settles.
+ */
+export function planUpdate(record, { siteTags, storedBody, siteUrl, now }) {
+  const { base: site, write, uuid, journal } = record;
+  const changes = effectivePatch(site, write.patch, siteUrl);
+  const status = planStatus(write.intent, site, now);
+  const slug = plannedSlug(record, queuedVersion(record));
+
+  let values = { ...without(changes, 'tags', 'slug'), ...status?.values };
+  let patch = write.patch;
+  const tags = changes.tags && tagsToSend(site.tags, changes.tags, siteTags);
+  if (tags) values.tags = tags;
+  if (hasMarker(site, uuid)) values.footer = footerWithout(site, uuid);
+  if (slug) values.slug = slug.slug;
+  if (slug && 'title' in values && (values.status ?? site.status) === 'draft') {
+    // Ghost does not clean a slug that comes with a draft's new title, so the title follows in a second update.
+    values = without(values, 'title');
+    patch = without(patch, 'title');
+  }
+
+  // An unanswered update could still land. Any write that moves updated_at shuts it out, even one that changes nothing.
+  if (isEmpty(values) && !journal.length) return null;
+  const needsGuard = isEmpty(values) || UNGUARDED.some((name) => name in values);
+  return {
+    entry: { after: site.updatedAt, values, ...(slug && { slugSource: slug.slugSource, askedSlug: write.patch.slug }) },
+    request: { ...values, ...(needsGuard && guardedBody(values, storedBody)), updatedAt: site.updatedAt },
+    newsletter: status?.newsletter,
+    delivers: { patch, intent: status?.isFinal ? write.intent : null },
+  };
+}

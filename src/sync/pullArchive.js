@@ -1,0 +1,47 @@
+import { quoted } from '../api/filter';
+import { inParallel, pageNumbers } from '../api/services/collectionService';
+import { listPosts } from '../api/services/postService';
+import { SITE_PAGE_SIZE } from '../constants/limits';
+import { countOnSite } from '../db/posts';
+import { pulls } from '../db/pulls';
+import { storePulled } from './storePulled';
+
+// Fetching runs ahead of storing by this many pages at most, which bounds memory.
+const PAGES_AHEAD = 4;
+
+/**
+ * Fetches the archive from the highest id down, several pages at once, storing each while others are on their way.
+ * `archiveBefore` follows the unbroken run of stored pages, so a pull that is cut resumes from there.
+ */
+export async function pullArchive(ctx, { account, client }, state, total, report) {
+  const { type, archiveBefore } = state;
+  const where = { accountId: account.id, type };
+  const params = { order: 'id desc', ...(archiveBefore && { filter: `id:<${quoted(archiveBefore)}` }) };
+  const fetchPage = (page) => listPosts(client, type, { ...params, page });
+  const lowestIds = [];
+  const stores = [];
+  let unbroken = 0;
+
+  async function checkpoint(tx, page, items) {
+    lowestIds[page - 1] = items.at(-1)?.id ?? null;
+    while (lowestIds[unbroken]) unbroken += 1;
+    if (unbroken) await pulls.update(tx, where, { archiveBefore: lowestIds[unbroken - 1] });
+    report({ done: Math.min(total, await countOnSite(tx, account.id, type)), total });
+  }
+
+  let storeFailure;
+  async function take(page) {
+    const { items, pages } = await fetchPage(page);
+    await stores.at(-PAGES_AHEAD);
+    if (storeFailure) throw storeFailure;
+    const stored = storePulled(ctx, account, type, items, (tx) => !storeFailure && checkpoint(tx, page, items));
+    stores.push(stored.catch((error) => (storeFailure = error)));
+    return pages;
+  }
+
+  // On resuming, only the site knows how many pages are left.
+  const [from, to] = archiveBefore ? [2, await take(1)] : [1, Math.ceil(total / SITE_PAGE_SIZE)];
+  await inParallel(pageNumbers(from, to), take);
+  await Promise.all(stores);
+  if (storeFailure) throw storeFailure;
+}
