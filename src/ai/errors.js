@@ -1,3 +1,5 @@
+import { UserError } from '../utils/errors';
+
 const MESSAGES = {
   unsupported: () => 'Not supported on this phone',
   'no-key': (name) => `There is no ${name} key on this phone. Add one in Settings.`,
@@ -16,5 +18,5 @@ const MESSAGES = {
 /** A failure worded for the writer. It never wraps the HTTP error, whose request holds the key. */
 export function aiError(reason, modelName, detail) {
   const message = [MESSAGES[reason](modelName), detail].filter(Boolean).join(' ');
-  return Object.assign(new Error(message), { code: `ai-${reason}` });
+  return new UserError(message, { code: `ai-${reason}` });
 }

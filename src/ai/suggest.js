@@ -1,7 +1,9 @@
+import { UserError } from '../utils/errors';
+import { oneLine } from '../utils/text';
 import { aiError } from './errors';
 import { ALT_TEXT_INSTRUCTIONS, ALT_TEXT_PROMPT, editInstructions } from './tasks';
 
-export const MAX_PASSAGE_LENGTH = 6000;
+const MAX_PASSAGE_LENGTH = 6000;
 
 const QUOTED = /^["“]([^"“”]*)["”]$/;
 
@@ -18,11 +20,10 @@ async function answerTo(model, request) {
  */
 export async function suggest(model, { image, text, edit, phrasesToKeep = [] }) {
   if (image) {
-    const altText = await answerTo(model, { instructions: ALT_TEXT_INSTRUCTIONS, text: ALT_TEXT_PROMPT, image });
-    return altText.replace(/\s+/g, ' ');
+    return oneLine(await answerTo(model, { instructions: ALT_TEXT_INSTRUCTIONS, text: ALT_TEXT_PROMPT, image }));
   }
   if (text.length > MAX_PASSAGE_LENGTH) {
-    throw new Error(`AI edits take up to ${MAX_PASSAGE_LENGTH} characters at a time. Select less text.`);
+    throw new UserError(`AI edits take up to ${MAX_PASSAGE_LENGTH} characters at a time. Select less text.`);
   }
   return answerTo(model, { instructions: editInstructions(edit, phrasesToKeep), text });
 }

@@ -1,6 +1,7 @@
 import { base64 } from '@scure/base';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 
+import { UserError } from '../utils/errors';
 import files from './files';
 import { GIF, formatOf } from './images/formats';
 import { AI_BOUNDS, PREVIEW_BOUNDS, Refusal, STORED_BOUNDS } from './images/limits';
@@ -22,7 +23,7 @@ async function naming(name, problem, work) {
   } catch (cause) {
     const subject = name ? `“${name}”` : 'This image';
     const message = `${subject} ${cause instanceof Refusal ? cause.message : problem}.`;
-    throw Object.assign(new Error(message, { cause }), { code: 'photo-refused' });
+    throw new UserError(message, { code: 'photo-refused' });
   }
 }
 
@@ -40,7 +41,7 @@ async function pick({ multiple = false } = {}) {
     const [code, message] = /PERMISSION/.test(cause.code)
       ? ['photo-permission', 'Photo access is turned off for this app. Allow it in the system settings to add images.']
       : ['photo-refused', 'That could not be opened as a photo. If it is kept in the cloud, try again when online.'];
-    throw Object.assign(new Error(message, { cause }), { code });
+    throw new UserError(message, { code });
   }
 }
 

@@ -1,6 +1,8 @@
 import { readFile } from 'node:fs/promises';
 import { fileURLToPath } from 'node:url';
 
+import { UserError } from '../../src/utils/errors';
+
 const EXTENSIONS = { 'image/png': 'png', 'image/gif': 'gif' };
 const SMALLEST_WIDTH = 400;
 
@@ -54,7 +56,7 @@ export function createMemoryPhotos(files) {
 
     async store({ uri, name, mime }, pathStem) {
       const bytes = await files.readUri(uri).catch(() => []);
-      if (!bytes.length) throw Object.assign(new Error(`“${name}” could not be read.`), { code: 'photo-refused' });
+      if (!bytes.length) throw new UserError(`“${name}” could not be read.`, { code: 'photo-refused' });
       const path = `${pathStem}.${EXTENSIONS[mime] ?? 'jpg'}`;
       await files.writeBytes(path, bytes);
       return { path, mime: EXTENSIONS[mime] ? mime : 'image/jpeg', width: 1600, height: 1200 };
