@@ -5,9 +5,10 @@ import manage from './v1/manage';
 import posts from './v1/posts';
 import shares from './v1/shares';
 import social from './v1/social';
+import timeline from './v1/timeline';
 
 // Migration N is entry N - 1. A released entry is never edited: add another.
-const MIGRATIONS = [[accounts, posts, manage, social, shares, demo].join('\n')];
+const MIGRATIONS = [[accounts, posts, timeline, manage, social, shares, demo].join('\n')];
 
 export async function migrate(handle, migrations = MIGRATIONS) {
   await handle.execAsync('PRAGMA foreign_keys = ON');

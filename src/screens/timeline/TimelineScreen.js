@@ -1,3 +1,101 @@
-export default function TimelineScreen() {
-  return null;
+import { useEffect, useRef, useState } from 'react';
+import { Keyboard, View } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+
+import { ActionMenu, AppText, Header, IconButton, Screen, SearchField } from '../../components/common';
+import SyncBanner from '../../components/sync/SyncBanner';
+import ActiveFilters from '../../components/timeline/ActiveFilters';
+import FilterSheet from '../../components/timeline/FilterSheet';
+import { SORTS } from '../../components/timeline/postLabels';
+import PostList from '../../components/timeline/PostList';
+import RefreshButton from '../../components/timeline/RefreshButton';
+import useAccount from '../../hooks/useAccount';
+import { accountShown, selectView, viewChanged } from '../../store/timelineSlice';
+
+const LONGEST_SEARCH = 500;
+
+export default function TimelineScreen({ navigation, route }) {
+  const dispatch = useDispatch();
+  const { account, isStaff } = useAccount();
+  const accountId = account?.id;
+  const { search, filters, sort } = useSelector((state) => selectView(state, accountId));
+  const [sheet, setSheet] = useState(null);
+  const searchField = useRef(null);
+  const wantsSearch = route.params?.search === '1';
+
+  useEffect(() => {
+    dispatch(accountShown(accountId));
+  }, [accountId, dispatch]);
+
+  useEffect(() => {
+    if (!wantsSearch) return;
+    searchField.current?.focus();
+    navigation.setParams({ search: undefined });
+  }, [navigation, wantsSearch]);
+
+  if (!account) return null;
+
+  const change = (changes) => dispatch(viewChanged({ accountId, ...changes }));
+  const setFilters = (next) => change({ filters: next });
+  const closeSheet = () => setSheet(null);
+  const openSheet = (name) => () => {
+    Keyboard.dismiss();
+    setSheet(name);
+  };
+  const sortChoices = Object.entries(SORTS).map(([value, label]) => ({
+    label,
+    selected: value === sort,
+    onPress: () => change({ sort: value }),
+  }));
+
+  const header = (
+    <Header
+      title={account.name}
+      left={account.emoji ? <AppText className="pr-1 text-2xl">{account.emoji}</AppText> : null}
+      right={
+        <>
+          {isStaff ? (
+            <IconButton icon="chatbubbles-outline" label="Comments" onPress={() => navigation.navigate('Comments')} />
+          ) : null}
+          <RefreshButton accountId={accountId} />
+        </>
+      }
+    >
+      <View className="-mr-2 flex-row items-center gap-1">
+        <SearchField
+          ref={searchField}
+          value={search}
+          maxLength={LONGEST_SEARCH}
+          onChangeText={(text) => change({ search: text })}
+          className="mr-1 flex-1"
+        />
+        <IconButton
+          icon="options-outline"
+          label="Filter"
+          selected={Object.values(filters).some(Boolean)}
+          onPress={openSheet('filter')}
+        />
+        <IconButton icon="swap-vertical" label="Sort" selected={sort !== 'updated'} onPress={openSheet('sort')} />
+      </View>
+      <ActiveFilters filters={filters} onChange={setFilters} />
+    </Header>
+  );
+
+  return (
+    <Screen header={header}>
+      <SyncBanner />
+      <PostList
+        key={accountId}
+        accountId={accountId}
+        search={search}
+        filters={filters}
+        sort={sort}
+        onClear={() => change({ search: '', filters: {} })}
+      />
+      {sheet === 'filter' ? (
+        <FilterSheet accountId={accountId} filters={filters} onChange={setFilters} onClose={closeSheet} />
+      ) : null}
+      <ActionMenu visible={sheet === 'sort'} title="Sort posts" actions={sortChoices} onClose={closeSheet} />
+    </Screen>
+  );
 }
