@@ -22,7 +22,8 @@ export default function useSiteList(source, { accountId, search = '' }) {
   const latestFetch = useRef(null);
 
   const query = useCallback((ctx, args) => readList(ctx, { ...args, source }), [source]);
-  const cache = useRead(query, accountId ? { accountId, kind: source.kind, search, limit } : null, ['resources']);
+  const args = accountId ? { accountId, kind: source.kind, search, limit } : null;
+  const cache = useRead(query, args, [source.local?.table ?? 'resources']);
   const { reload } = cache;
 
   const update = useCallback(

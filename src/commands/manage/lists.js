@@ -14,11 +14,12 @@ import { requireAccount, requireSite } from '../gates';
  *   sortKeyOf   item -> text to order by. Such a list is fetched whole, by `fetchAll(site)` if it has one.
  *               Without it the list is long: newest first, a page at a time, and searched by the site too.
  *   holds       item -> whether it belongs, for a list with a filter
+ *   local       `{ table, list, find }` for a list that only the phone has
  */
 
 const LAST_TIME = 1e15 - 1;
 
-export const collectionOf = (source) => source.collection ?? source.kind;
+const collectionOf = (source) => source.collection ?? source.kind;
 
 const reversed = (id) => id.replace(/[0-9a-f]/g, (digit) => (15 - parseInt(digit, 16)).toString(16));
 const newestFirstKey = (item) => `${LAST_TIME - Date.parse(item.created_at)}${reversed(item.id)}`;
@@ -53,12 +54,15 @@ export const cacheItem = (ctx, { accountId, source, item }) =>
         resources.insert(tx, [rowOf(source, accountId, item, ctx.clock.now())], 'REPLACE'),
       );
 
-export const cachedItem = async (ctx, { accountId, source, id }) =>
-  (await resources.find(ctx.db, { accountId, kind: source.kind, remoteId: id }))?.json ?? null;
+export async function cachedItem(ctx, { accountId, source, id }) {
+  if (source.local) return source.local.find(ctx.db, accountId, id);
+  return (await resources.find(ctx.db, { accountId, kind: source.kind, remoteId: id }))?.json ?? null;
+}
 
 /** The cached items, in order. Needs no network. */
 export async function readList(ctx, { accountId, source, search, limit }) {
   await requireAccount(ctx, accountId, { pro: source.pro });
+  if (source.local) return source.local.list(ctx.db, accountId);
   return listResources(ctx.db, { accountId, kind: source.kind, search: foldText(phraseOf(search)), limit });
 }
 
@@ -73,6 +77,7 @@ async function fetchWhole(site, source) {
  * Resolves with `{ total, next }`; `next` is the `after` of the following page, or null at the end.
  */
 export async function fetchList(ctx, { accountId, source, search, after }) {
+  if (source.local) return { total: null, next: null };
   const site = await requireSite(ctx, accountId, { pro: source.pro });
   const phrase = source.sortKeyOf ? '' : phraseOf(search);
   const params = { ...source.params, search: phrase || undefined, after };

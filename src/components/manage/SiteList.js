@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator, Platform, View } from 'react-native';
 
 import useTheme from '../../hooks/useTheme';
 import { spacing } from '../../styles';
@@ -32,7 +32,7 @@ export default function SiteList({ list, renderItem, empty, header, extraData, m
       contentContainerStyle={CONTENT}
       maintainVisibleContentPosition={KEEP_TOP_IN_VIEW}
       keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
+      keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
       refreshing={isRefreshing}
       onRefresh={refresh}
       onEndReached={loadMore}

@@ -1,0 +1,3 @@
+import ENDPOINTS from '../endpoints';
+
+export const readConfig = async (client) => (await client.get(ENDPOINTS.CONFIG)).data.config ?? {};

@@ -1,0 +1,64 @@
+import { useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+
+import { fieldsOf } from '../../commands/manage/forms';
+import { applyAction, saveItem } from '../../commands/manage/writes';
+import useAction from '../../hooks/useAction';
+import useFeedback from '../../hooks/useFeedback';
+import useLeaveGuard from './useLeaveGuard';
+
+const KEEP_TYPING = { keepDirtyValues: true, keepErrors: true, keepIsSubmitted: true };
+
+const capitalised = (text) => text[0].toUpperCase() + text.slice(1);
+
+/** The state of a resource's form. When the site's newer copy arrives, it fills only the fields left untouched. */
+export default function useResourceForm(source, form) {
+  const { kind, noun } = source;
+  const { attempt, isBusy } = useAction();
+  const { toast, ask } = useFeedback();
+  const [unsure, setUnsure] = useState([]);
+  const held = source.valuesOf(form);
+  const { control, handleSubmit, setError, formState } = useForm({ values: held, resetOptions: KEEP_TYPING });
+  const values = { ...held, ...useWatch({ control }) };
+  const leave = useLeaveGuard(Object.keys(formState.dirtyFields).length > 0);
+
+  function finish(done, remark) {
+    toast(remark ? { message: remark, tone: 'warning' } : { message: capitalised(`${noun} ${done}`) });
+    leave();
+  }
+
+  function showError(name, error) {
+    setError(name, error, { shouldFocus: name !== 'root' });
+  }
+
+  const save = handleSubmit(async (typed) => {
+    const { ok, value, error } = await attempt(
+      saveItem,
+      { kind, form, values: typed, unsure },
+      { setError: showError },
+    );
+    if (ok) finish(form.item ? 'saved' : (source.submitNew?.done ?? 'created'), value.remark);
+    else if (error.unsure) setUnsure([...unsure, error.unsure]);
+  });
+
+  async function apply(action) {
+    const choices = [
+      { id: 'yes', label: action.label, kind: 'danger' },
+      { id: 'no', label: 'Cancel', kind: 'outlined' },
+    ];
+    const question = { title: source.rowOf(form.item).title, message: action.confirm, choices };
+    if (action.confirm && (await ask(question)) !== 'yes') return;
+    if ((await attempt(applyAction, { kind, form, action })).ok) finish(action.done);
+  }
+
+  const { root, ...fieldErrors } = formState.errors;
+  return {
+    control,
+    fields: fieldsOf(source, form, values),
+    failure: root?.message,
+    hasFieldErrors: Object.keys(fieldErrors).length > 0,
+    isBusy,
+    save,
+    apply,
+  };
+}
