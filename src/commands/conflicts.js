@@ -5,7 +5,7 @@ import { addVersion } from '../db/versions';
 import { findClashes } from '../sync/clashes';
 import { carriesWork, rebase } from '../sync/receive';
 import { UserError } from '../utils/errors';
-import { changePost } from './changePost';
+import { replacePostText } from './changePost';
 import { requireAccount } from './gates';
 
 const isInConflict = (record) => record?.write?.state === 'conflict' && Boolean(record.incoming?.id);
@@ -34,7 +34,7 @@ export async function readConflict(ctx, { localId }) {
 }
 
 async function resolve(ctx, { localId, siteStamp }, choose) {
-  await changePost(ctx, localId, (record, tx, account) => {
+  await replacePostText(ctx, localId, (record, tx, account) => {
     if (!isInConflict(record)) return record;
     if (siteStamp && siteStamp !== record.incoming.updatedAt) {
       throw new UserError('The post has changed on the site again. Look at the new version, then choose.');

@@ -10,7 +10,6 @@ import { createSites } from '../sync/sites';
  */
 export async function createContext({ sqlite, events = mitt(), ...parts }) {
   const db = await openDatabase(sqlite, (tables) => events.emit('db', tables));
-  // `openPosts` counts the editors that have each post open.
   const ctx = { ...parts, db, events, openPosts: new Map() };
   ctx.sites = createSites(ctx);
   ctx.engine = createEngine(ctx);

@@ -1,8 +1,10 @@
 import { patchBetween } from '../content/patch';
+import { fieldsOf } from '../content/postFields';
 import { currentVersion } from '../content/postRecord';
 import { loadRecord } from '../db/records';
 import { addVersion, listVersions, versions } from '../db/versions';
-import { changePost } from './changePost';
+import { keepEntries } from '../utils/collections';
+import { replacePostText } from './changePost';
 import { edited } from './saveEdits';
 
 export const readHistory = ({ db }, { localId }) => listVersions(db, localId);
@@ -16,23 +18,14 @@ export const keepVersion = (ctx, { localId, reason = 'ai' }) =>
     if (record) await addVersion(tx, record, currentVersion(record), reason, ctx.clock.now());
   });
 
-/** Makes `fields` (any of a post's) the local edits. What they replace goes into History, and nothing is sent. */
-export const restoreFields = (ctx, { localId, fields, pro }) =>
-  changePost(
-    ctx,
-    localId,
-    async (record, tx) => {
-      const current = currentVersion(record);
-      await addVersion(tx, record, current, 'replaced', ctx.clock.now());
-      return edited(ctx, tx, record, patchBetween(current, { ...current, ...fields }));
-    },
-    pro,
-  );
+// Address, tags and audience are not restored, so that no link breaks and no paywall falls.
+const CONTENT = ['title', 'lexical', 'customExcerpt', 'featureImage', 'featureImageAlt', 'featureImageCaption'];
 
-/** Brings back the words and pictures. Address, tags and audience stay, so that no link breaks and no paywall falls. */
-export async function restoreVersion(ctx, { versionId }) {
-  const { postLocalId, fields } = await readVersion(ctx, { versionId });
-  const { title, lexical, customExcerpt, featureImage, featureImageAlt, featureImageCaption } = fields;
-  const content = { title, lexical, customExcerpt, featureImage, featureImageAlt, featureImageCaption };
-  await restoreFields(ctx, { localId: postLocalId, fields: content });
-}
+/** Makes a version's words and pictures the local edits. What they replace goes into History, and nothing is sent. */
+export const restoreContent = (ctx, { localId, fields }) =>
+  replacePostText(ctx, localId, async (record, tx) => {
+    const current = currentVersion(record);
+    await addVersion(tx, record, current, 'replaced', ctx.clock.now());
+    const restored = fieldsOf({ ...current, ...keepEntries(fields, (_value, name) => CONTENT.includes(name)) });
+    return edited(ctx, tx, record, patchBetween(fieldsOf(current), restored));
+  });

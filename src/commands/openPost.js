@@ -1,6 +1,7 @@
 import { readLinkPreview } from '../api/services/mediaService';
-import { fieldsOf } from '../content/postFields';
+import { BLANK_FIELDS, fieldsOf } from '../content/postFields';
 import {
+  blankRecord,
   currentVersion,
   latestSiteVersion,
   publishTimeOf,
@@ -57,7 +58,14 @@ export const readPost = ({ db }, { localId }) =>
     return record && { ...standingOf(record), fields };
   });
 
-function takeWhatWasSetAside(ctx, localId) {
+/** A post that exists only in the editor until something is typed. */
+export function newPost(ctx, { accountId, type }) {
+  const record = blankRecord({ localId: ctx.newId(), accountId, type, uuid: null, now: ctx.clock.now() });
+  return { ...standingOf(record), isNew: true, fields: BLANK_FIELDS };
+}
+
+/** For when an editor has let go of a post. */
+export function takeWhatWasSetAside(ctx, { localId }) {
   return changeRecord(ctx.db, localId, async (record, tx) => {
     if (!record.incoming) return record;
     const account = await accounts.find(tx, { id: record.accountId });
@@ -65,20 +73,9 @@ function takeWhatWasSetAside(ctx, localId) {
   });
 }
 
-/** While an editor holds a post, a change to its text on the site is set aside. Gives the function that lets go. */
-export function holdPost(ctx, { localId }) {
-  const { openPosts } = ctx;
-  openPosts.set(localId, (openPosts.get(localId) ?? 0) + 1);
-  return async () => {
-    if (openPosts.get(localId) > 1) openPosts.set(localId, openPosts.get(localId) - 1);
-    else openPosts.delete(localId);
-    await takeWhatWasSetAside(ctx, localId);
-  };
-}
-
 /** For the start of the app, which may have been killed with a post open. */
 export async function releaseAllPosts(ctx) {
-  for (const { localId } of await postsWithIncoming(ctx.db)) await takeWhatWasSetAside(ctx, localId);
+  for (const { localId } of await postsWithIncoming(ctx.db)) await takeWhatWasSetAside(ctx, { localId });
 }
 
 /**

@@ -1,14 +1,15 @@
 import { titleAsStored } from '../api/postMapping';
-import { appendBlocks, bodyFrom } from '../content';
+import { appendBlocks, bodyFrom, withoutHashtag } from '../content';
 import { mergePatches, patchBetween } from '../content/patch';
-import { BLANK_FIELDS } from '../content/postFields';
-import { blankRecord, currentVersion } from '../content/postRecord';
+import { BLANK_FIELDS, fieldsOf } from '../content/postFields';
+import { blankRecord, currentVersion, queuedVersion } from '../content/postRecord';
 import { insertRecords, loadRecord, saveRecord } from '../db/records';
 import { addAutosave, addVersion } from '../db/versions';
 import { withEdits } from '../sync/receive';
-import { changePost, postGoneError } from './changePost';
+import { postGoneError, replacePostText } from './changePost';
 import { requireWritablePost } from './gates';
 import { withSiteImages } from './images';
+import { whileReplacingText } from './openEditors';
 
 // Losing this much of the stored body in one save is probably a slip, so the text before it is kept.
 const LARGE_CUT = 400;
@@ -22,6 +23,8 @@ const TEXT_CLEANERS = {
 
 const cleaned = (patch) =>
   Object.fromEntries(Object.entries(patch).map(([name, value]) => [name, TEXT_CLEANERS[name]?.(value) ?? value]));
+
+const patchFromBlank = (fields) => patchBetween(BLANK_FIELDS, fieldsOf(fields));
 
 /** The record with `patch` added to its local edits. Nothing is queued. */
 export async function edited(ctx, tx, record, patch) {
@@ -52,8 +55,7 @@ export const saveEdits = (ctx, { localId, accountId, type, patch }) =>
 
 /** A new local draft from any of the fields of a post, as for a template. Resolves with its id. */
 export async function createDraft(ctx, { accountId, type, fields, localId = ctx.newId() }) {
-  const patch = patchBetween(BLANK_FIELDS, { ...BLANK_FIELDS, ...fields });
-  await ctx.db.write((tx) => insertDraft(ctx, tx, { localId, accountId, type }, patch));
+  await ctx.db.write((tx) => insertDraft(ctx, tx, { localId, accountId, type }, patchFromBlank(fields)));
   return localId;
 }
 
@@ -68,7 +70,17 @@ export async function appendToPost(ctx, tx, { localId, accountId, nodes }) {
 
 /** Drops what was typed since the last tap. It stays in History. */
 export const discardChanges = (ctx, { localId }) =>
-  changePost(ctx, localId, async (record, tx) => {
+  replacePostText(ctx, localId, async (record, tx) => {
     await addVersion(tx, record, currentVersion(record), 'discarded', ctx.clock.now());
     return { ...record, edits: null };
   });
+
+export const removeHashtag = (ctx, { localId, name }) =>
+  replacePostText(ctx, localId, (record, tx) => {
+    const lexical = withoutHashtag(currentVersion(record).lexical, name, queuedVersion(record).lexical);
+    return edited(ctx, tx, record, { lexical });
+  });
+
+/** Fills a blank post, which may not be stored yet, from a template. */
+export const startFromTemplate = (ctx, { fields, ...post }) =>
+  whileReplacingText(ctx, post.localId, () => saveEdits(ctx, { ...post, patch: patchFromBlank(fields) }));

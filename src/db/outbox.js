@@ -13,7 +13,7 @@ export const isWrite = (op) => op.kind === 'create' || op.kind === 'update';
 export async function listOps(sql, accountId) {
   const rows = await sql.all(
     `SELECT o.id, o.accountId, o.postLocalId, o.kind, o.subject, o.state, o.attempts, o.nextAttemptAt, o.waitMs,
-            o.errorKind, o.lastError, o.intent, p.uuid, p.remoteId, p.title, p.excerpt, p.deletedPending,
+            o.errorKind, o.lastError, o.intent, octet_length(o.patch) > 2 AS hasChanges, p.uuid, p.remoteId, p.title, p.excerpt, p.deletedPending,
             a.name AS imageName
      FROM outbox o LEFT JOIN posts p ON p.localId = o.postLocalId LEFT JOIN assets a ON a.id = o.subject
      WHERE o.accountId = ? ORDER BY o.rowid`,

@@ -1,3 +1,72 @@
-export default function EditorScreen() {
-  return null;
+import { useCallback, useEffect, useState } from 'react';
+
+import { readStanding } from '../../commands/openPost';
+import { EmptyState, ErrorState, Header, Screen } from '../../components/common';
+import PostEditor from '../../components/editor/PostEditor';
+import useAccount from '../../hooks/useAccount';
+import useOpenPost from '../../hooks/useOpenPost';
+import useRead from '../../hooks/useRead';
+
+const NO_PARAMS = {};
+
+function OpenPost({ navigation, asked, accountId, onStored }) {
+  const type = asked.type === 'page' ? 'page' : 'post';
+  const { post, copy, edition, isMissing, error } = useOpenPost({ localId: asked.localId, accountId, type });
+  const { data: stored } = useRead(readStanding, post ? { localId: post.localId } : null, [
+    'posts',
+    'post_bodies',
+    'outbox',
+  ]);
+
+  const storedId = stored?.localId;
+  useEffect(() => {
+    if (storedId) onStored(storedId);
+  }, [onStored, storedId]);
+
+  if (post)
+    return <PostEditor key={edition} post={post} standing={stored ?? post} copy={copy} isNote={Boolean(asked.note)} />;
+  return (
+    <Screen header={<Header onBack={navigation.goBack} />} className="bg-surface">
+      {error ? <ErrorState title="The post could not be opened" message={error.message} /> : null}
+      {isMissing ? (
+        <EmptyState
+          icon="document-outline"
+          title="This post is not here"
+          message="It was deleted, or it belongs to another blog."
+        />
+      ) : null}
+    </Screen>
+  );
+}
+
+/**
+ * A new post's id goes into the route once it is stored, so that a reload comes back to it.
+ * Any other change of route, as from a link, saves this post and opens that one.
+ */
+export default function EditorScreen({ navigation, route: { params = NO_PARAMS } }) {
+  const { account } = useAccount();
+  const [opening, setOpening] = useState({ count: 0, asked: params, params, storedId: null });
+  if (params !== opening.params) {
+    const isSamePost = Boolean(params.localId) && [opening.storedId, opening.asked.localId].includes(params.localId);
+    setOpening(
+      isSamePost ? { ...opening, params } : { count: opening.count + 1, asked: params, params, storedId: null },
+    );
+  }
+
+  const onStored = useCallback((storedId) => setOpening((last) => ({ ...last, storedId })), []);
+  useEffect(() => {
+    if (opening.storedId && !opening.params.localId) navigation.setParams({ localId: opening.storedId });
+  }, [navigation, opening]);
+
+  return (
+    account && (
+      <OpenPost
+        key={opening.count}
+        navigation={navigation}
+        asked={opening.asked}
+        accountId={account.id}
+        onStored={onStored}
+      />
+    )
+  );
 }

@@ -1,0 +1,104 @@
+import pLimit from 'p-limit';
+
+import { AUTOSAVE_IDLE, AUTOSAVE_LONGEST } from '../constants/timing';
+import { patchBetween } from '../content/patch';
+import { isEmpty } from '../utils/collections';
+import { UserError } from '../utils/errors';
+import { saveEdits } from './saveEdits';
+
+// The word count and the tag row follow the body once typing pauses this long.
+const GLANCE_DELAY = 400;
+
+/**
+ * The text of a post in an open editor, and its autosave. It stores only what changed since its own last save,
+ * so it never writes back an old value of a field that the writer did not touch.
+ * `state` is `{ fields, isTouched, saveError }`; `fields.lexical` may lag the page by a moment.
+ */
+export function createWorkingCopy(ctx, { localId, accountId, type, fields }) {
+  const inTurn = pLimit(1);
+  const listeners = new Set();
+  const timers = {};
+  let state = { fields, isTouched: false, saveError: null };
+  let saved = fields;
+  let body = null;
+  let isBodyChanged = false;
+
+  function update(changes) {
+    state = { ...state, ...changes };
+    listeners.forEach((listener) => listener());
+  }
+
+  const show = (values) => update({ fields: { ...state.fields, ...values } });
+
+  function cancelTimer(name) {
+    timers[name]?.();
+    timers[name] = null;
+  }
+
+  function restartTimer(name, task, ms) {
+    cancelTimer(name);
+    timers[name] = ctx.clock.schedule(task, ms);
+  }
+
+  async function save(readBody) {
+    try {
+      const lexical = isBodyChanged ? await readBody() : state.fields.lexical;
+      if (lexical !== state.fields.lexical) show({ lexical });
+      const next = state.fields;
+      const patch = patchBetween(saved, next);
+      if (!isEmpty(patch)) await saveEdits(ctx, { localId, accountId, type, patch });
+      saved = next;
+      if (state.saveError) update({ saveError: null });
+      return true;
+    } catch (error) {
+      if (!(error instanceof UserError)) ctx.reportError(error);
+      update({ saveError: error instanceof UserError ? error.message : 'Could not save on this phone.' });
+      return false;
+    }
+  }
+
+  /** Resolves with whether everything on screen is now stored. */
+  function flush() {
+    Object.keys(timers).forEach(cancelTimer);
+    return inTurn(save, () => body.getLexical());
+  }
+
+  function touch() {
+    if (!state.isTouched) update({ isTouched: true });
+    restartTimer('idle', flush, AUTOSAVE_IDLE);
+    // A little early, to leave time for the page to answer.
+    if (!timers.longest) restartTimer('longest', flush, AUTOSAVE_LONGEST - GLANCE_DELAY);
+  }
+
+  return {
+    flush,
+    getState: () => state,
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    /** The last body editor is kept after it unmounts, for the final save. */
+    attachBody(handle) {
+      body = handle ?? body;
+    },
+    change(values) {
+      show(values);
+      touch();
+    },
+    /** Takes in stored values that the editor did not know, without counting them as edits. */
+    learn(values) {
+      saved = { ...saved, ...values };
+      show(values);
+    },
+    noteBodyEdit() {
+      isBodyChanged = true;
+      touch();
+      restartTimer('glance', () => show({ lexical: body.latestLexical() }), GLANCE_DELAY);
+    },
+    /** For when the app may be frozen or the page is going: stores what is already known, then asks the page. */
+    flushNow() {
+      inTurn(save, () => body.latestLexical());
+      return flush();
+    },
+  };
+}

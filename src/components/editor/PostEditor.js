@@ -1,0 +1,140 @@
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useMemo, useRef, useState, useSyncExternalStore } from 'react';
+
+import { imagePreview } from '../../commands/images';
+import { fetchLinkPreview } from '../../commands/openPost';
+import { sendPost } from '../../commands/publish';
+import { addedHashtags, summarize } from '../../content';
+import { applyTagChanges } from '../../content/patch';
+import useAccount from '../../hooks/useAccount';
+import { runCommand } from '../../hooks/useAction';
+import useLeaveGuard from '../../hooks/useLeaveGuard';
+import usePhotoPicker from '../../hooks/usePhotoPicker';
+import useSendPost from '../../hooks/useSendPost';
+import AltTextAssist from '../ai/AltTextAssist';
+import { Button, Header, IconButton, Screen } from '../common';
+import BodyEditor from './body/BodyEditor';
+import EditorBanner from './EditorBanner';
+import EditorSheets from './EditorSheets';
+import TagRow from './TagRow';
+import TitleField from './TitleField';
+
+const loadPreview = (assetId) => runCommand(imagePreview, { assetId });
+const renderAltAssist = (props) => <AltTextAssist {...props} />;
+
+/** One edition of an open post. `standing` follows the database; the text lives in `copy`. */
+export default function PostEditor({ post, standing, copy, isNote }) {
+  const navigation = useNavigation();
+  const { account, isLocked, isPro } = useAccount();
+  const { fields, saveError } = useSyncExternalStore(copy.subscribe, copy.getState);
+  const body = useRef(null);
+  const [sheet, setSheet] = useState(null);
+  const sending = useSendPost(post, copy);
+  const pickPhotos = usePhotoPicker(post);
+  useLeaveGuard(post.localId, copy);
+
+  const readOnly = isLocked || (post.type === 'page' && !isPro);
+  const wordCount = useMemo(() => summarize(fields.lexical).wordCount, [fields.lexical]);
+  const hashtags = useMemo(
+    () => addedHashtags(fields.lexical, standing.sentLexical),
+    [fields.lexical, standing.sentLexical],
+  );
+  const tags = applyTagChanges(
+    fields.tags,
+    hashtags.map((name) => ({ name, on: true })),
+  );
+
+  const attachBody = useCallback(
+    (handle) => {
+      body.current = handle;
+      copy.attachBody(handle);
+    },
+    [copy],
+  );
+  const fetchLink = useCallback(
+    (url) => runCommand(fetchLinkPreview, { accountId: post.accountId, url }).catch(() => null),
+    [post.accountId],
+  );
+
+  function openSheet(name) {
+    body.current?.blur();
+    setSheet(name);
+  }
+
+  const main = { compact: true, disabled: readOnly || sending.isBusy };
+  const saveOrUpdate = () => sending.send(sendPost);
+  const buttons = (
+    <>
+      {standing.status === 'draft' ? (
+        <>
+          <Button {...main} kind="ghost" label="Save draft" className="px-2" onPress={saveOrUpdate} />
+          <Button
+            {...main}
+            kind="accent"
+            label="Publish"
+            onPress={async () => (await sending.isReady()) && openSheet('publish')}
+          />
+        </>
+      ) : (
+        <Button {...main} kind="accent" label="Update" onPress={saveOrUpdate} />
+      )}
+      <IconButton
+        icon="ellipsis-vertical"
+        label="More"
+        onPress={async () => (await copy.flush()) && openSheet('menu')}
+      />
+    </>
+  );
+
+  return (
+    <Screen header={<Header onBack={navigation.goBack} right={buttons} />}>
+      <EditorBanner
+        standing={standing}
+        saveError={saveError}
+        readOnly={readOnly}
+        onRetrySave={copy.flush}
+        onReschedule={() => openSheet('publish')}
+      />
+      <BodyEditor
+        ref={attachBody}
+        lexical={post.fields.lexical}
+        siteUrl={account?.siteUrl}
+        readOnly={readOnly}
+        autoFocus={Boolean(post.isNew)}
+        header={
+          isNote && !fields.title ? null : (
+            <TitleField
+              value={fields.title}
+              readOnly={readOnly}
+              onChange={(title) => copy.change({ title })}
+              onSubmit={() => body.current?.focus()}
+            />
+          )
+        }
+        footer={
+          <TagRow
+            tags={tags}
+            wordCount={wordCount}
+            readOnly={readOnly}
+            onEditTags={() => openSheet('tags')}
+            onSettings={() => openSheet('settings')}
+          />
+        }
+        onEdit={copy.noteBodyEdit}
+        pickImages={pickPhotos}
+        loadPreview={loadPreview}
+        fetchLink={fetchLink}
+        onMakeCover={({ src, alt, caption }) =>
+          copy.change({ featureImage: src, featureImageAlt: alt ?? '', featureImageCaption: caption ?? '' })
+        }
+        renderAltAssist={renderAltAssist}
+        onAiEdit={async () => (await copy.flush()) && setSheet('ai')}
+      />
+      {sheet ? (
+        <EditorSheets
+          {...{ sheet, setSheet, post, standing, copy, fields, tags, hashtags, body, sending, pickPhotos }}
+        />
+      ) : null}
+    </Screen>
+  );
+}

@@ -1,0 +1,88 @@
+import { dequal } from 'dequal';
+import { useEffect, useState } from 'react';
+
+import { holdPost } from '../commands/openEditors';
+import { fetchLatest, newPost, readPost, takeWhatWasSetAside } from '../commands/openPost';
+import { createWorkingCopy } from '../commands/workingCopy';
+import { patchBetween } from '../content/patch';
+import { events, getRuntime } from '../runtime';
+import { isEmpty } from '../utils/collections';
+
+// Asking the site can wait until the page has had the processor to itself.
+const REFRESH_DELAY = 600;
+
+function follow(ctx, { localId: askedId, accountId, type }, setOpened) {
+  const blank = askedId ? null : newPost(ctx, { accountId, type });
+  const localId = askedId ?? blank.localId;
+  let copy = null;
+  let edition = 0;
+  let isClosed = false;
+  // Held before it is read, so that no pull can slip a newer text in under the one that is shown.
+  const release = holdPost(ctx, localId, { flush: async () => (copy ? copy.flush() : true) });
+
+  function show(post) {
+    if (isClosed) return;
+    const isHere = post?.accountId === accountId && !post.isDeleted;
+    copy = isHere ? createWorkingCopy(ctx, post) : null;
+    edition += 1;
+    setOpened(isHere ? { post, copy, edition } : { isMissing: true });
+  }
+
+  async function pickUpNewer(post) {
+    const shown = copy;
+    const latest = await fetchLatest(ctx, { localId }).catch(() => null);
+    if (!latest || isClosed || copy !== shown || shown.getState().isTouched) return;
+    const accepted = latest.accept();
+    const { authors, ...changes } = patchBetween(post.fields, latest.fields);
+    // Authors are not in listings, so they are news on most first openings; the page need not reload for that.
+    if (!isEmpty(changes)) show({ ...post, fields: latest.fields });
+    else if (authors) shown.learn({ authors });
+    await accepted;
+  }
+
+  async function load() {
+    try {
+      const post = await readPost(ctx, { localId });
+      if (!dequal(post?.fields, copy?.getState().fields) || !copy) show(post);
+      return post;
+    } catch (error) {
+      setOpened({ error });
+      return null;
+    }
+  }
+
+  let cancelRefresh;
+  if (blank) show(blank);
+  else {
+    load().then((post) => {
+      if (copy && !isClosed)
+        cancelRefresh = ctx.clock.schedule(() => pickUpNewer(post).catch(ctx.reportError), REFRESH_DELAY);
+    });
+  }
+  const onReplaced = (replacedId) => replacedId === localId && load();
+  events.on('replaced', onReplaced);
+
+  return async () => {
+    isClosed = true;
+    cancelRefresh?.();
+    events.off('replaced', onReplaced);
+    await copy?.flushNow();
+    release();
+    await takeWhatWasSetAside(ctx, { localId }).catch(ctx.reportError);
+  };
+}
+
+/**
+ * Opens a stored post, or a new one when there is no `localId`: `{ post, copy, edition }`, `{ isMissing }` or `{ error }`.
+ * `edition` changes whenever the text is replaced from outside the editor. Unmounting saves.
+ */
+export default function useOpenPost({ localId, accountId, type }) {
+  const [opened, setOpened] = useState({});
+
+  useEffect(() => {
+    const following = getRuntime().then((ctx) => follow(ctx, { localId, accountId, type }, setOpened));
+    return () => void following.then((close) => close());
+  }, [localId, accountId, type]);
+
+  return opened;
+}
