@@ -1,6 +1,6 @@
 import { oneOf } from '../../../api/filter';
 import { listPage } from '../../../api/services/collectionService';
-import { emailOf, namesFrom, namesText, optionsOf, textOrNull } from '../fields';
+import { emailOf, namesFrom, namesText, optionsOf } from '../fields';
 import { activeNewsletters } from './newsletters';
 
 const STATUS_CHIPS = {
@@ -61,11 +61,12 @@ export default {
     note: item?.note ?? '',
     newsletters: (item?.newsletters ?? onSignup(lists.newsletters)).map(({ id }) => id),
   }),
+  // Ghost refuses null for a member's name or note.
   toSite: (values, { item, lists }) => ({
     email: emailOf(values.email),
-    name: textOrNull(values.name),
+    name: values.name.trim(),
     labels: namesFrom(values.labels, item?.labels),
-    note: textOrNull(values.note),
+    note: values.note.trim(),
     ...(lists.newsletters.length > 0 && { newsletters: [...values.newsletters].sort().map((id) => ({ id })) }),
   }),
 
