@@ -1,5 +1,5 @@
 import { patchBetween } from '../content/patch';
-import { fieldsOf } from '../content/postFields';
+import { CONTENT_FIELDS, fieldsOf } from '../content/postFields';
 import { currentVersion } from '../content/postRecord';
 import { loadRecord } from '../db/records';
 import { addVersion, listVersions, versions } from '../db/versions';
@@ -18,14 +18,14 @@ export const keepVersion = (ctx, { localId, reason = 'ai' }) =>
     if (record) await addVersion(tx, record, currentVersion(record), reason, ctx.clock.now());
   });
 
-// Address, tags and audience are not restored, so that no link breaks and no paywall falls.
-const CONTENT = ['title', 'lexical', 'customExcerpt', 'featureImage', 'featureImageAlt', 'featureImageCaption'];
-
-/** Makes a version's words and pictures the local edits. What they replace goes into History, and nothing is sent. */
+/**
+ * Makes a version's words and pictures the local edits. What they replace goes into History, and nothing is sent.
+ * Address, tags and audience stay, so that no link breaks and no paywall falls.
+ */
 export const restoreContent = (ctx, { localId, fields }) =>
   replacePostText(ctx, localId, async (record, tx) => {
     const current = currentVersion(record);
     await addVersion(tx, record, current, 'replaced', ctx.clock.now());
-    const restored = fieldsOf({ ...current, ...keepEntries(fields, (_value, name) => CONTENT.includes(name)) });
+    const restored = fieldsOf({ ...current, ...keepEntries(fields, (_value, name) => CONTENT_FIELDS.includes(name)) });
     return edited(ctx, tx, record, patchBetween(fieldsOf(current), restored));
   });

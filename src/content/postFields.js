@@ -24,6 +24,16 @@ export const FIELD_NAMES = Object.keys(BLANK_FIELDS);
 /** Every field but the tags, which change by additions and removals. */
 export const VALUE_FIELDS = FIELD_NAMES.filter((name) => name !== 'tags');
 
+/** The words and pictures, as against where a post lives and who may read it. */
+export const CONTENT_FIELDS = [
+  'title',
+  'lexical',
+  'customExcerpt',
+  'featureImage',
+  'featureImageAlt',
+  'featureImageCaption',
+];
+
 export const fieldsOf = (version) =>
   Object.fromEntries(FIELD_NAMES.map((name) => [name, version[name] ?? BLANK_FIELDS[name]]));
 

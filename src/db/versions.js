@@ -3,7 +3,7 @@ import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 
 import { MINUTE } from '../constants/timing';
 import { summarize } from '../content';
-import { fieldsOf } from '../content/postFields';
+import { CONTENT_FIELDS, fieldsOf } from '../content/postFields';
 import { defineTable } from './table';
 
 export const versions = defineTable('versions', { json: ['fields'] });
@@ -21,12 +21,10 @@ export const listVersions = (sql, postLocalId) =>
 /** Puts a version in the post's history. Only autosaves are ever thinned out; the same text is stored once. */
 export async function addVersion(tx, { accountId, localId }, version, reason, createdAt) {
   const fields = fieldsOf(version);
-  const digest = bytesToHex(sha256(utf8ToBytes(JSON.stringify(fields))));
+  const digest = bytesToHex(sha256(utf8ToBytes(JSON.stringify(CONTENT_FIELDS.map((name) => fields[name])))));
   const twin = (await listVersions(tx, localId)).find((each) => each.digest === digest);
   if (twin && reason === AUTOSAVE) return;
-  if (twin) {
-    await versions.remove(tx, { id: twin.id });
-  }
+  if (twin) await versions.remove(tx, { id: twin.id });
   const { wordCount } = summarize(fields.lexical);
   await versions.insert(tx, [
     { accountId, postLocalId: localId, reason, createdAt, digest, title: fields.title, wordCount, fields },

@@ -29,8 +29,9 @@ export function planStatus(intent, site, now) {
   if (isSchedule && !needsDraft && site.status === 'scheduled' && Date.parse(site.publishedAt) === intent.publishAt) {
     return null;
   }
-  if (isSchedule && intent.publishAt <= now) throw lateScheduleError();
   if (needsDraft) return { ...toDraft(site), isFinal: false };
+  // The post's own date is the site's clock, which still holds when the phone's is slow.
+  if (isSchedule && intent.publishAt <= Math.max(now, Date.parse(site.updatedAt))) return { isLate: true };
 
   const values = { status: intent.status };
   if (isSchedule) values.publishedAt = new Date(intent.publishAt).toISOString();

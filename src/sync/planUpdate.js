@@ -2,7 +2,7 @@ import { effectivePatch } from '../content/patch';
 import { queuedVersion } from '../content/postRecord';
 import { isEmpty, keepEntries } from '../utils/collections';
 import { footerWithout, hasMarker } from './marker';
-import { planStatus } from './planStatus';
+import { lateScheduleError, planStatus } from './planStatus';
 import { plannedSlug } from './slug';
 import { tagsToSend } from './tags';
 
@@ -40,7 +40,11 @@ export function planUpdate(record, { siteTags, storedBody, siteUrl, now }) {
   }
 
   // An unanswered update could still land. Any write that moves updated_at shuts it out, even one that changes nothing.
-  if (isEmpty(values) && !journal.length) return null;
+  if (isEmpty(values) && !journal.length) {
+    // Only now, so that the text is safe on the site and no earlier request is left open.
+    if (status?.isLate) throw lateScheduleError();
+    return null;
+  }
   const needsGuard = isEmpty(values) || UNGUARDED.some((name) => name in values);
   return {
     entry: { after: site.updatedAt, values, ...(slug && { slugSource: slug.slugSource, askedSlug: write.patch.slug }) },

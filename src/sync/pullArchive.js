@@ -41,7 +41,6 @@ export async function pullArchive(ctx, { account, client }, state, total, report
 
   // On resuming, only the site knows how many pages are left.
   const [from, to] = archiveBefore ? [2, await take(1)] : [1, Math.ceil(total / SITE_PAGE_SIZE)];
-  await inParallel(pageNumbers(from, to), take);
-  await Promise.all(stores);
+  await inParallel(pageNumbers(from, to), take).finally(() => Promise.all(stores));
   if (storeFailure) throw storeFailure;
 }

@@ -24,10 +24,14 @@ export async function listPage(client, collection, params, config) {
   return { items, total, pages };
 }
 
-/** Runs `task` for each input, a few at a time, and starts no more after one has failed. */
-export function inParallel(inputs, task) {
-  const limit = pLimit(REQUESTS_AT_ONCE);
-  return Promise.all(inputs.map((input) => limit(task, input))).finally(() => limit.clearQueue());
+/** Runs `task` for each input, a few at a time. After a failure it starts no more, and rejects once the rest have ended. */
+export async function inParallel(inputs, task) {
+  let failure;
+  const results = await pLimit(REQUESTS_AT_ONCE).map(inputs, (input) =>
+    failure ? null : task(input).catch((error) => (failure ??= error)),
+  );
+  if (failure) throw failure;
+  return results;
 }
 
 export const pageNumbers = (from, to) => Array.from({ length: Math.max(0, to - from + 1) }, (_, index) => from + index);

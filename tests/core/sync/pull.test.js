@@ -1,0 +1,100 @@
+import { connectSite } from '../../../src/commands/connect';
+import { publishPost } from '../../../src/commands/publish';
+import { DAY, HOUR } from '../../../src/constants/timing';
+import { countOnSite } from '../../../src/db/posts';
+import { body, startBlog } from '../../support/blog';
+import { httpTransport } from '../../support/httpTransport';
+import { createTestContext } from '../../support/testContext';
+
+const YEAR_AGO = Date.parse('2026-01-06T00:00:00Z');
+
+const archiveOf =
+  (count, spacing = HOUR) =>
+  (site) => {
+    for (let index = 0; index < count; index += 1) {
+      const date = YEAR_AGO + index * spacing;
+      site.seed('posts', {
+        title: `Post ${index}`,
+        slug: `p${index}`,
+        lexical: body('Words.'),
+        status: 'published',
+        updated_at: date,
+        published_at: date,
+      });
+    }
+  };
+
+const titles = async (blog) => (await blog.rows()).map(({ title }) => title).sort();
+
+test('a first pull shows the newest at once, reports progress, and resumes where it was cut', async () => {
+  const { standIn, clock } = await startBlog({ seed: archiveOf(450) });
+  const ctx = await createTestContext({ transport: httpTransport, clock });
+  const progress = [];
+  ctx.events.on('sync', ({ archive }) => archive && progress.push(archive));
+  standIn.dropRequest({ path: /page=[45]/, times: 2 });
+  const accountId = await connectSite(ctx, { siteUrl: standIn.url, adminKey: standIn.adminKey });
+  await expect(ctx.engine.pull(accountId)).rejects.toMatchObject({ kind: 'unreachable' });
+  expect(progress[0]).toEqual({ done: 25, total: 450 });
+  expect(await countOnSite(ctx.db, accountId, 'post')).toBe(300);
+
+  standIn.requests.length = 0;
+  await clock.advance(5000);
+  expect(await countOnSite(ctx.db, accountId, 'post')).toBe(450);
+  expect(standIn.requests.filter(({ url }) => /order=id/.test(url))).toHaveLength(2);
+  ctx.engine.stop();
+});
+
+test.each([
+  ['spread over time', HOUR],
+  ['imported in one second', 0],
+])('a refresh with nothing new costs two requests, for posts %s', async (_name, spacing) => {
+  const blog = await startBlog({ seed: archiveOf(250, spacing) });
+  await blog.pull();
+  expect(blog.standIn.requests).toHaveLength(2);
+});
+
+test('a refresh brings edits, new posts, backdated imports and deletions', async () => {
+  const blog = await startBlog({ seed: archiveOf(3) });
+  const [edited, deleted] = blog.onSite();
+  await blog.editOnSite({ title: 'Edited' }, edited);
+  blog.site.call('DELETE', `posts/${deleted.id}/`);
+  blog.site.call('POST', 'posts/', { posts: [{ title: 'New' }] });
+  await blog.pull();
+  expect(await titles(blog)).toEqual(['Edited', 'New', 'Post 2']);
+
+  blog.site.seed('posts', { title: 'Imported', updated_at: YEAR_AGO - DAY });
+  await blog.pull();
+  expect(await titles(blog)).toContain('Imported');
+});
+
+test('a post dated far ahead does not hide later changes', async () => {
+  const seed = (site) => [
+    archiveOf(1)(site),
+    site.seed('posts', { title: 'Future', updated_at: '2035-01-01T00:00:00Z' }),
+  ];
+  const blog = await startBlog({ seed });
+  await blog.editOnSite({ title: 'Edited' });
+  await blog.pull();
+  expect(await titles(blog)).toEqual(['Edited', 'Future']);
+});
+
+test('the daily sweep catches a change of tags alone', async () => {
+  const blog = await startBlog({ seed: archiveOf(3) });
+  await blog.editOnSite({ tags: [{ name: 'Travel' }] });
+  const oldest = async () => (await blog.rows()).find(({ title }) => title === 'Post 0');
+  await blog.pull();
+  expect((await oldest()).tags).toEqual([]);
+  await blog.clock.advance(DAY);
+  await blog.pull();
+  expect((await oldest()).tags).toEqual(['Travel']);
+});
+
+test('a pull does not double a post whose create is unconfirmed', async () => {
+  const blog = await startBlog();
+  blog.standIn.dropReply({ method: 'POST' });
+  await blog.tap(publishPost, await blog.draft('Low tide'));
+  await blog.pull();
+  expect(await blog.rows()).toHaveLength(1);
+  await blog.retry();
+  expect(blog.onSite()).toMatchObject([{ status: 'published' }]);
+});
