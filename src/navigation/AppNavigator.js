@@ -1,6 +1,7 @@
 import { createStackNavigator } from '@react-navigation/stack';
 
 import useAccount from '../hooks/useAccount';
+import screenLayout from './screenLayout';
 import TabNavigator from './TabNavigator';
 
 const Stack = createStackNavigator();
@@ -26,7 +27,7 @@ const SCREEN_OPTIONS = { headerShown: false, detachPreviousScreen: false, cardSt
 export default function AppNavigator() {
   const { account } = useAccount();
   return (
-    <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+    <Stack.Navigator screenOptions={SCREEN_OPTIONS} screenLayout={screenLayout}>
       {account ? (
         // A new key drops every screen of the account before, so that nothing of it can show under another.
         <Stack.Group navigationKey={account.id}>

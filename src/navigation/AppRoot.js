@@ -15,7 +15,10 @@ import linking from './linking';
 
 const DOCUMENT_TITLE = { formatter: () => 'Blog Publishing Editor' };
 
-function Navigation() {
+// After a crash the app starts from the timeline, not from the screen that crashed.
+const FROM_THE_TOP = { routes: [{ name: 'Tabs' }] };
+
+function Navigation({ initialState }) {
   const { colors, dark } = useTheme();
   const theme = useMemo(() => {
     const base = dark ? DarkTheme : DefaultTheme;
@@ -23,7 +26,7 @@ function Navigation() {
   }, [colors, dark]);
 
   return (
-    <NavigationContainer theme={theme} linking={linking} documentTitle={DOCUMENT_TITLE}>
+    <NavigationContainer theme={theme} linking={linking} documentTitle={DOCUMENT_TITLE} initialState={initialState}>
       <OverlayProvider>
         <DemoFrame>
           <AppNavigator />
@@ -43,6 +46,7 @@ export default function AppRoot() {
   const failure = useSelector((state) => state.session.failure);
   const accent = useSelector((state) => selectAccount(state)?.accent);
   const [tries, setTries] = useState(0);
+  const [hasCrashed, setHasCrashed] = useState(false);
 
   useEffect(() => {
     const started = dispatch(startSession());
@@ -51,8 +55,8 @@ export default function AppRoot() {
 
   return (
     <ThemeProvider accent={accent ?? undefined}>
-      <ErrorBoundary>
-        {phase === 'ready' && <Navigation />}
+      <ErrorBoundary onCarryOn={() => setHasCrashed(true)}>
+        {phase === 'ready' && <Navigation initialState={hasCrashed ? FROM_THE_TOP : undefined} />}
         {phase === 'failed' && (
           <Screen>
             <ErrorState title="The app cannot start" message={failure} onRetry={() => setTries(tries + 1)} />

@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
 import useAccount from '../hooks/useAccount';
 import TimelineScreen from '../screens/timeline/TimelineScreen';
+import screenLayout from './screenLayout';
 import TabBar from './TabBar';
 
 const Tab = createBottomTabNavigator();
@@ -11,7 +12,7 @@ const tabBar = (props) => <TabBar {...props} />;
 export default function TabNavigator() {
   const { isStaff } = useAccount();
   return (
-    <Tab.Navigator tabBar={tabBar} screenOptions={{ headerShown: false }}>
+    <Tab.Navigator tabBar={tabBar} screenLayout={screenLayout} screenOptions={{ headerShown: false }}>
       <Tab.Screen name="Timeline" component={TimelineScreen} />
       <Tab.Screen name="Stats" getComponent={() => require('../screens/stats/StatsScreen').default} />
       {isStaff && <Tab.Screen name="Social" getComponent={() => require('../screens/social/SocialScreen').default} />}
