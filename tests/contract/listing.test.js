@@ -64,6 +64,14 @@ describeOnSites('Listing posts', (getSite) => {
     expect(Object.keys(item).sort()).toEqual(['id', 'lexical', 'tags', 'title', 'updated_at']);
   });
 
+  test('a lean listing still has the fields that Ghost keeps in a side table', async () => {
+    const side = { feature_image_alt: 'Alt', feature_image_caption: 'Caption', email_only: true };
+    const { api } = getSite();
+    const { id } = await api.make('posts', { title: 'Lean', ...side });
+    const lean = { include: 'tags', formats: 'lexical,mobiledoc', fields: ['id', ...Object.keys(side)].join() };
+    expect((await api.get('posts', { ...lean, filter: `id:'${id}'` })).item).toMatchObject(side);
+  });
+
   test("a draft's url needs its uuid among the fields", async () => {
     const urlWith = async (fields) => (await list({ filter: 'status:draft', fields })).item.url;
     expect(await urlWith('id,url,status,slug,uuid')).toBe(posts[1].url);

@@ -75,7 +75,7 @@ describeOnSites('Creating a post', (getSite) => {
     expect((await make({ lexical: image(path) })).lexical).toBe(image(`${getSite().url}/content/images/a.png`));
   });
 
-  test('Ghost 6 turns mobiledoc into Lexical, Ghost 5 keeps it, and sending Lexical replaces it', async () => {
+  test('Ghost 6 turns mobiledoc into Lexical; Ghost 5 loses new Lexical until the post is converted', async () => {
     const { api, version } = getSite();
     const mobiledoc = JSON.stringify({
       version: '0.3.1',
@@ -88,10 +88,14 @@ describeOnSites('Creating a post', (getSite) => {
     const words = expect.stringContaining('Old words');
     expect(post).toMatchObject(version < 6 ? { mobiledoc: words, lexical: null } : { mobiledoc: null, lexical: words });
     const lexical = lexicalOf('New words');
-    expect((await api.edit('posts', post, { lexical, mobiledoc: null })).item).toMatchObject({
-      lexical,
-      mobiledoc: null,
-    });
+    if (version < 6) {
+      expect((await api.edit('posts', post, { lexical })).item).toMatchObject({ mobiledoc: words, lexical: null });
+      const { item: blanked } = await api.edit('posts', await make({ mobiledoc }), { lexical, mobiledoc: null });
+      expect(blanked).toMatchObject({ mobiledoc: null, lexical: expect.not.stringContaining('words') });
+    }
+    const { item: converted } = await api.edit('posts', post, {}, { convert_to_lexical: true });
+    expect(converted).toMatchObject({ mobiledoc: null, lexical: words });
+    expect((await api.edit('posts', converted, { lexical })).item).toMatchObject({ lexical, mobiledoc: null });
   });
 });
 

@@ -16,6 +16,13 @@ describeOnSites('Scheduling', (getSite) => {
     }
   });
 
+  test('the same time sent again with its milliseconds counts as a change', async () => {
+    const { item } = await schedule('2099-01-01T00:00:00.500Z');
+    const stale = { ...item, updated_at: '2020-01-01T00:00:00.000Z' };
+    expect((await edit(stale, { published_at: item.published_at })).status).toBe(200);
+    expect((await edit(stale, { published_at: '2099-01-01T00:00:00.500Z' })).status).toBe(409);
+  });
+
   test('a time is needed, and may be at most 2 minutes past', async () => {
     expect((await schedule(undefined)).status).toBe(422);
     expect((await schedule(inMinutes(-1))).item.status).toBe('scheduled');
