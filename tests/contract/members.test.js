@@ -39,6 +39,10 @@ describeOnSites('Members', (getSite) => {
     expect((await add({ note: 'x'.repeat(2001) })).status).toBe(422);
   });
 
+  test.each(['name', 'note'])('a null %s is 422', async (field) => {
+    expect(await add({ [field]: null })).toMatchObject({ status: 422, error: { property: field } });
+  });
+
   test('search looks at names and addresses, not notes; filters and order apply', async () => {
     const word = unique();
     const byName = await make({
