@@ -14,7 +14,7 @@ function describe(cloud, deviceEdits) {
   if (cloud) return `The ${cloud.name} key is no longer on this phone. Add it again below.`;
   return deviceEdits
     ? 'Writing edits run on this phone, and nothing leaves it. Alt text needs a key.'
-    : 'Not supported on this phone. Add a key to use a cloud model.';
+    : 'Not supported on this phone. Gemini and Claude work with a key of your own.';
 }
 
 export default function AiSettingsSection() {
