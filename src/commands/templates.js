@@ -53,7 +53,7 @@ export const deleteTemplate = (ctx, { accountId, id }) =>
   });
 
 /** Resolves with the new draft's id. */
-export async function startFromTemplate(ctx, { accountId, id }) {
+export async function draftFromTemplate(ctx, { accountId, id }) {
   await requireAccount(ctx, accountId, WRITING);
   const template = await templates.find(ctx.db, { id, accountId });
   if (!template) throw new UserError('That template has been deleted.');

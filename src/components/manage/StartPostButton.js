@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { startFromTemplate } from '../../commands/templates';
+import { draftFromTemplate } from '../../commands/templates';
 import useAction from '../../hooks/useAction';
 import { IconButton } from '../common';
 
@@ -9,7 +9,7 @@ export default function StartPostButton({ template }) {
   const { attempt, isBusy } = useAction();
 
   async function start() {
-    const { ok, value } = await attempt(startFromTemplate, { accountId: template.accountId, id: template.id });
+    const { ok, value } = await attempt(draftFromTemplate, { accountId: template.accountId, id: template.id });
     if (ok) navigation.navigate('Editor', { localId: value });
   }
 

@@ -18,8 +18,12 @@ export default function useResourceForm(source, form) {
   const { toast, ask } = useFeedback();
   const [unsure, setUnsure] = useState([]);
   const held = source.valuesOf(form);
-  const { control, handleSubmit, setError, formState } = useForm({ values: held, resetOptions: KEEP_TYPING });
+  const { control, handleSubmit, setError, clearErrors, setFocus, formState } = useForm({
+    values: held,
+    resetOptions: KEEP_TYPING,
+  });
   const values = { ...held, ...useWatch({ control }) };
+  const fields = fieldsOf(source, form, values);
   const leave = useLeaveGuard(Object.keys(formState.dirtyFields).length > 0);
 
   function finish(done, remark) {
@@ -27,19 +31,19 @@ export default function useResourceForm(source, form) {
     leave();
   }
 
-  function showError(name, error) {
-    setError(name, error, { shouldFocus: name !== 'root' });
+  async function submit(typed) {
+    const { ok, value, error } = await attempt(saveItem, { kind, form, values: typed, unsure }, { setError });
+    if (ok) return finish(form.item ? 'saved' : (source.submitNew?.done ?? 'created'), value.remark);
+    if (error.unsure) setUnsure([...unsure, error.unsure]);
+    const firstWrong = fields.find(({ name }) => error.fields?.[name]);
+    return firstWrong && setFocus(firstWrong.name);
   }
 
-  const save = handleSubmit(async (typed) => {
-    const { ok, value, error } = await attempt(
-      saveItem,
-      { kind, form, values: typed, unsure },
-      { setError: showError },
-    );
-    if (ok) finish(form.item ? 'saved' : (source.submitNew?.done ?? 'created'), value.remark);
-    else if (error.unsure) setUnsure([...unsure, error.unsure]);
-  });
+  function save() {
+    // An error left on a field that is no longer shown would stop the submit.
+    clearErrors();
+    return handleSubmit(submit)();
+  }
 
   async function apply(action) {
     const choices = [
@@ -51,12 +55,12 @@ export default function useResourceForm(source, form) {
     if ((await attempt(applyAction, { kind, form, action })).ok) finish(action.done);
   }
 
-  const { root, ...fieldErrors } = formState.errors;
+  const { errors } = formState;
   return {
     control,
-    fields: fieldsOf(source, form, values),
-    failure: root?.message,
-    hasFieldErrors: Object.keys(fieldErrors).length > 0,
+    fields,
+    failure: errors.root?.message,
+    hasFieldErrors: fields.some(({ name }) => errors[name]),
     isBusy,
     save,
     apply,

@@ -1,8 +1,7 @@
-import { format } from 'date-fns/format';
-
 import { readRevisions } from '../../commands/revisions';
 import useAccount from '../../hooks/useAccount';
 import useRead from '../../hooks/useRead';
+import { dateAndTime } from '../../utils/dates';
 import { Button, ListRow, Section } from '../common';
 import ProRow from './ProRow';
 
@@ -22,12 +21,7 @@ function rowsFor({ data, error, reload }, onPreview) {
   return data.map(({ id, when, reason, author, fields }) => {
     const title = `${REASONS[reason] ?? 'Saved'}${author ? ` by ${author}` : ''}`;
     return (
-      <ListRow
-        key={id}
-        title={title}
-        subtitle={format(when, 'PPp')}
-        onPress={() => onPreview({ title, when, fields })}
-      />
+      <ListRow key={id} title={title} subtitle={dateAndTime(when)} onPress={() => onPreview({ title, when, fields })} />
     );
   });
 }

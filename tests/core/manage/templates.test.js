@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 
 import { readPost } from '../../../src/commands/openPost';
-import { saveTemplate, startFromTemplate } from '../../../src/commands/templates';
+import { saveTemplate, draftFromTemplate } from '../../../src/commands/templates';
 import { assetSrc, blocksOf, bodyFrom, imageNode, paragraphsFrom, summarize } from '../../../src/content';
 import { refusalOf } from '../../support/manageForms';
 import { managedSite } from './setup';
@@ -25,7 +25,7 @@ const save = (lexical, options) =>
 test("editing a template's name and tags leaves its body as it was, and a post starts from it", async () => {
   const { id } = await save(EVERY_CARD);
   await manage.edit('templates', id, { name: 'Monthly', title: 'Issue', tags: 'News, Links', body: 'flattened' });
-  const { fields } = await readPost(ctx, { localId: await startFromTemplate(ctx, { accountId, id }) });
+  const { fields } = await readPost(ctx, { localId: await draftFromTemplate(ctx, { accountId, id }) });
   expect(fields).toMatchObject({ title: 'Issue', lexical: EVERY_CARD, tags: [{ name: 'News' }, { name: 'Links' }] });
 });
 

@@ -1,0 +1,52 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+
+import App from '../../App';
+import { connectSite } from '../../src/commands/connect';
+import { getRuntime } from '../../src/runtime';
+import { phone } from '../support/app/phone';
+import { startStandIn } from '../support/standIn';
+import { PRO } from '../support/testContext';
+
+let standIn;
+let ctx;
+
+const press = async (name, role = 'button') => fireEvent.press((await screen.findAllByRole(role, { name })).at(-1));
+const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
+
+beforeAll(async () => {
+  standIn = await startStandIn();
+  ctx = await getRuntime();
+  await ctx.billing.setEntitlement(PRO);
+  await ctx.engine.pull(await connectSite(ctx, { siteUrl: standIn.url, adminKey: standIn.adminKey }));
+});
+
+afterAll(async () => {
+  ctx.engine.stop();
+  await standIn.close();
+});
+
+test("an offer's form outlasts a wrong amount and airplane mode, and makes one offer", async () => {
+  await render(<App />);
+  await press('Manage', 'tab');
+  await press('Offers');
+  await press('New offer');
+  await screen.findByRole('radio', { name: standIn.site.state.tiers[1].name, checked: true });
+  await type('Name', 'Spring');
+  await type('Code', 'spring');
+  await type('Percentage', '120');
+  await press('Save');
+  await screen.findByText('Type a whole number from 1 to 100.');
+
+  await press('Amount off', 'radio');
+  await type('Discount', '1,50');
+  await act(() => phone.setOnline(false));
+  await press('Save');
+  await screen.findByText(/This needs a connection/);
+  await press('Back');
+  await press('Keep editing');
+
+  await act(() => phone.setOnline(true));
+  await press('Save');
+  await screen.findByText('Offer created');
+  expect(standIn.site.state.offers).toMatchObject([{ name: 'Spring', type: 'fixed', amount: 150, currency: 'USD' }]);
+});
