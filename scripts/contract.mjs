@@ -7,7 +7,7 @@ import lab from './ghost-lab/lab.cjs';
 
 const RUNS = [
   { version: 6, suites: 'tests/contract/' },
-  { version: 5, suites: 'tests/contract/(signIn|posts|listing|tags|images)\\.test' },
+  { version: 5, suites: 'tests/contract/(signIn|posts|listing|tags|images|engine)\\.test' },
 ];
 
 const port = Number(process.env.CONTRACT_PORT ?? 2441);

@@ -17,6 +17,13 @@ const IOS_PERMISSIONS = ['NSPhotoLibraryUsageDescription', 'NSLocalNetworkUsageD
 
 const nameOf = (element) => element.$['android:name'].split('.').at(-1);
 
+function sourceOf(project, fileName) {
+  const inFolder = (folder) =>
+    readdirSync(path.join(project, folder), { recursive: true }).map((file) => path.join(project, folder, file));
+  const found = ['android', 'ios'].flatMap(inFolder).find((file) => path.basename(file) === fileName);
+  return found ? readFileSync(found, 'utf8') : '';
+}
+
 // Gradle merges each library's manifest into the app's, so their requests count too.
 function libraryManifests(project) {
   const options = { cwd: project, stdio: ['ignore', 'pipe', 'inherit'] };
@@ -60,6 +67,15 @@ export async function checkAndroidProject(project, check) {
     ['SEND', 'SEND_MULTIPLE'].every((action) => handles(action, 'mimeType', 'image/*')),
   );
   check('android: opens blogeditor:// links', handles('VIEW', 'scheme', 'blogeditor'));
+  check('android: has the widget', (application.receiver ?? []).map(nameOf).includes('BlogWidget'));
+  check(
+    'android: links the background task',
+    libraryManifests(project).some((file) => file.includes('expo-background-task')),
+  );
+  check(
+    'android: a share is not repeated from Recents',
+    sourceOf(project, 'MainActivity.kt').includes('LAUNCHED_FROM_HISTORY'),
+  );
 }
 
 export function checkIosProject(project, check) {
@@ -84,6 +100,15 @@ export function checkIosProject(project, check) {
     String(app.UIBackgroundModes) === 'processing' &&
       app.BGTaskSchedulerPermittedIdentifiers?.includes('com.expo.modules.backgroundtask.processing'),
     String(app.UIBackgroundModes),
+  );
+
+  const hasWidgetTarget = plists.some(
+    (each) => each.NSExtension?.NSExtensionPointIdentifier === 'com.apple.widgetkit-extension',
+  );
+  check('ios: has the widget', hasWidgetTarget && sourceOf(project, 'BlogWidget.swift').includes('struct BlogWidget'));
+  check(
+    'ios: keeps the quick action of a cold start',
+    sourceOf(project, 'AppDelegate.swift').includes('launchQuickAction'),
   );
 
   const rule = share?.NSExtension.NSExtensionAttributes.NSExtensionActivationRule ?? {};

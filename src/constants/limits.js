@@ -11,3 +11,6 @@ export const SITE_PAGE_SIZE = 100;
 
 export const ROW_EXCERPT_LENGTH = 160;
 export const UNTITLED_LABEL_LENGTH = 60;
+
+export const MAX_SHARED_PHOTOS = 10;
+export const MAX_SHARED_TEXT = 500_000;

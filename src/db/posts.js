@@ -41,3 +41,14 @@ export const tagsInUse = (sql, accountId) =>
      WHERE accountId = ? AND NOT deletedPending GROUP BY tag.value ORDER BY count DESC, name`,
     [accountId],
   );
+
+const SHOWN = `FROM posts WHERE accountId = ? AND type = 'post' AND NOT deletedPending`;
+
+export const recentDrafts = (sql, accountId, limit) =>
+  sql.all(
+    `SELECT localId, title, excerpt, localUpdatedAt ${SHOWN} AND status = 'draft' ORDER BY localUpdatedAt DESC LIMIT ?`,
+    [accountId, limit],
+  );
+
+export const countPostsAndWaiting = (sql, accountId) =>
+  sql.get(`SELECT count(*) AS total, coalesce(sum(queued), 0) AS waiting ${SHOWN}`, [accountId]);

@@ -1,5 +1,9 @@
+import { LINK_PREFIX } from '../constants/links';
+import incomingLinks from '../platform/incomingLinks';
+
 const linking = {
-  prefixes: ['blogeditor://'],
+  ...incomingLinks,
+  prefixes: [LINK_PREFIX],
   config: {
     initialRouteName: 'Tabs',
     screens: {

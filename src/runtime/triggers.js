@@ -2,32 +2,37 @@ import { AppState } from 'react-native';
 
 import { cleanUpImages } from '../commands/images';
 import { releaseAllPosts } from '../commands/openPost';
+import { cleanUpInbox, receiveShare } from '../commands/shareInbox';
 import { SECOND } from '../constants/timing';
-import { accounts } from '../db/accounts';
+import { accounts, showingAccount } from '../db/accounts';
 import { registerBackgroundTask } from '../platform/backgroundTask';
 import { watchConnection } from '../platform/network';
+import { watchShares } from '../platform/share';
 import { getRuntime } from '.';
+import { startHomeScreen, updateWidgets } from './homeScreen';
 
 // Lets the timeline draw before the database is asked for anything else.
 const AFTER_LAUNCH = SECOND;
 
 /** What the system's background wake does. */
 export async function sendOutbox() {
-  const { engine } = await getRuntime();
-  await engine.wake({ retryNow: true });
+  const ctx = await getRuntime();
+  await ctx.engine.wake({ retryNow: true });
+  await updateWidgets(ctx);
 }
 
 async function catchUp(ctx) {
   ctx.engine.wake({ retryNow: true });
-  const all = await accounts.list(ctx.db);
-  const showing = all.find(({ id }) => id === ctx.settings.get().activeAccountId) ?? all[0];
+  const showing = showingAccount(await accounts.list(ctx.db), ctx.settings.get());
   if (showing && !showing.needsReconnect) ctx.engine.pullQuietly(showing.id);
 }
 
 /** Wakes the engine at launch, on the network's return and on coming to the foreground. Gives a function that stops. */
 export function startTriggers(ctx) {
   const startedAt = ctx.clock.now();
-  const attempt = (task) => task.catch(ctx.reportError);
+  const attempt = (task) => task.catch((error) => void ctx.reportError(error));
+  const stopSharing = watchShares((share) => attempt(receiveShare(ctx, share).then(() => true)));
+  const stopHomeScreen = startHomeScreen(ctx);
   let wasConnected = true;
   const stopWatching = watchConnection((isConnected) => {
     ctx.events.emit('connection', isConnected);
@@ -39,9 +44,12 @@ export function startTriggers(ctx) {
     attempt(catchUp(ctx));
     attempt(releaseAllPosts(ctx));
     attempt(cleanUpImages(ctx, { startedAt }));
+    attempt(cleanUpInbox(ctx));
     attempt(registerBackgroundTask());
   }, AFTER_LAUNCH);
   return () => {
+    stopSharing();
+    stopHomeScreen();
     stopWatching();
     foreground.remove();
     cancelLaunchWork();

@@ -1,6 +1,7 @@
 import { createSelector, createSlice } from '@reduxjs/toolkit';
 
 import { accessOf } from '../commands/gates';
+import { showingAccount } from '../db/accounts';
 
 const sessionSlice = createSlice({
   name: 'session',
@@ -16,8 +17,7 @@ export const selectAccounts = (state) => state.session.accounts;
 export const selectSettings = (state) => state.session.settings;
 export const selectEntitlement = (state) => state.session.entitlement;
 
-export const selectAccount = ({ session: { accounts, settings } }) =>
-  accounts.find(({ id }) => id === settings.activeAccountId) ?? accounts[0] ?? null;
+export const selectAccount = ({ session }) => showingAccount(session.accounts, session.settings);
 
 /** What the gates will say, so that screens can offer Upgrade beforehand. The commands still decide. */
 export const selectAccess = createSelector([selectAccount, selectAccounts, selectEntitlement], (...inputs) => ({

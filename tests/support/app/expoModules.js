@@ -11,6 +11,9 @@ export const keychain = new Map();
 /** The background tasks that the system knows: name -> options. */
 export const registeredTasks = new Map();
 
+/** What the app has given the Home Screen widget to show, oldest first. */
+export const drawnWidgets = [];
+
 const TASK_EVENT = 'TaskManager.executeTask';
 const runningTasks = new Map();
 
@@ -57,6 +60,12 @@ export const expoModules = {
   }),
 
   ExpoQuickActions: nativeModule({ setItems: jest.fn(async () => {}), isSupported: async () => true }),
+
+  ExpoWidgets: nativeModule({
+    Widget: class {
+      updateTimeline = ([{ props }]) => drawnWidgets.push(props);
+    },
+  }),
 
   // This is not the Expo Go app, where background tasks are refused.
   ExpoGo: null,

@@ -29,7 +29,7 @@ keep(
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
 
-const { expoModules } = keep('./expoModules');
+const { drawnWidgets, expoModules } = keep('./expoModules');
 const core = keep('expo-modules-core');
 for (const lookup of ['requireNativeModule', 'requireOptionalNativeModule']) {
   const presetLookup = core[lookup];
@@ -41,6 +41,11 @@ const { loopbackFetch, netInfoModule, networkingModule } = keep('./networkModule
 const picker = () => ({ open: jest.fn(async () => ({ action: 'dismissedAction' })), dismiss: jest.fn() });
 const bridgeModules = {
   RNCNetInfo: netInfoModule,
+  AndroidWidget: {
+    getWidgetInfo: async (widgetName) => [{ widgetName, widgetId: 1 }],
+    drawWidgetById: ({ light }) => drawnWidgets.push(light),
+  },
+  SettingsManager: { getConstants: () => ({ settings: {} }), setValues() {} },
   RNCDatePicker: picker(),
   RNCTimePicker: picker(),
   RNCMaterialDatePicker: picker(),

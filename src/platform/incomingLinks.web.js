@@ -1,0 +1,2 @@
+// React Navigation follows the browser's address by itself.
+export default {};

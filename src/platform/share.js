@@ -1,0 +1,44 @@
+import { getShareExtensionKey, parseShareIntent, ShareIntentModule } from 'expo-share-intent';
+import { AppState, Linking, Platform } from 'react-native';
+
+import { SCHEME } from '../constants/links';
+
+/** The link with which the iOS share extension opens the app. It is not a route. */
+export const isShareLink = (url) => Boolean(url?.includes('://dataUrl='));
+
+// Android's file paths need a storage permission that the app does not ask for; its content addresses do not.
+const withReadablePaths = (value) =>
+  value?.files ? { ...value, files: value.files.map((file) => ({ ...file, path: file?.contentUri })) } : value;
+
+function shareOf(value) {
+  // The library's own `webUrl` is a guess that cuts addresses short, so the text is read whole by content/sharedText.js.
+  const { text, meta, files } = parseShareIntent(withReadablePaths(value), {});
+  return {
+    text,
+    title: meta?.title,
+    files: (files ?? []).map(({ path, fileName, mimeType }) => ({ uri: path, name: fileName, mime: mimeType })),
+  };
+}
+
+/**
+ * Calls `store(share)` for each share from another app, at a cold or a warm start. Gives a function that stops.
+ * The library's hook is not used: it forgets a share when the app leaves the foreground, stored or not.
+ */
+export function watchShares(store) {
+  const fetchShare = (url) => ShareIntentModule.getShareIntent(url);
+  const onLink = (url) => isShareLink(url) && fetchShare(url);
+  const subscriptions = [
+    ShareIntentModule.addListener('onChange', async ({ value }) => {
+      if (await store(shareOf(value))) ShareIntentModule.clearShareIntent(getShareExtensionKey({ scheme: SCHEME }));
+    }),
+    ShareIntentModule.addListener('onError', () => store({})),
+  ];
+  if (Platform.OS === 'ios') {
+    subscriptions.push(Linking.addEventListener('url', ({ url }) => onLink(url)));
+    Linking.getInitialURL().then(onLink);
+  } else {
+    subscriptions.push(AppState.addEventListener('change', (state) => state === 'active' && fetchShare('')));
+    fetchShare('');
+  }
+  return () => subscriptions.forEach((subscription) => subscription.remove());
+}

@@ -1,0 +1,123 @@
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { Linking, Platform, Settings } from 'react-native';
+
+import App from '../../App';
+import '../../index';
+import { disconnectAccount } from '../../src/commands/accounts';
+import { connectSite } from '../../src/commands/connect';
+import { createDraft } from '../../src/commands/saveEdits';
+import { readShares } from '../../src/commands/shareInbox';
+import { accounts } from '../../src/db/accounts';
+import { posts } from '../../src/db/posts';
+import { getRuntime } from '../../src/runtime';
+import { drawnWidgets } from '../support/app/expoModules';
+import { phone } from '../support/app/phone';
+import { editorPage, typeInBody } from '../support/app/webview';
+import { startStandIn } from '../support/standIn';
+
+// Shares, quick actions and widgets, delivered as each library's native half delivers them.
+
+const { ExpoShareIntentModule: shareModule, ExpoQuickActions: quickActions } = phone.nativeModules;
+const SHARE_LINK = 'blogeditor://dataUrl=blogeditorShareKey?nonce=1#text';
+const isIos = Platform.OS === 'ios';
+
+let standIn;
+let ctx;
+let linkListeners;
+
+const press = async (name) => fireEvent.press((await screen.findAllByRole('button', { name })).at(-1));
+const connect = () => connectSite(ctx, { siteUrl: standIn.url, adminKey: standIn.adminKey });
+const emitShare = (value) => shareModule.emit('onChange', { value: isIos ? JSON.stringify(value) : value });
+const openLink = (url) => act(async () => linkListeners.forEach((listener) => listener({ url })));
+
+function shareAtLaunch(value) {
+  Linking.getInitialURL.mockResolvedValue(isIos ? SHARE_LINK : null);
+  shareModule.getShareIntent.mockImplementationOnce(() => emitShare(value));
+}
+
+async function shareWhileRunning(value) {
+  if (!isIos) return act(async () => emitShare(value));
+  shareModule.getShareIntent.mockImplementationOnce(() => emitShare(value));
+  return openLink(SHARE_LINK);
+}
+
+beforeEach(async () => {
+  standIn = await startStandIn();
+  ctx = await getRuntime();
+  linkListeners = new Set();
+  Linking.getInitialURL.mockResolvedValue(null);
+  Linking.addEventListener.mockImplementation((_name, listener) => {
+    linkListeners.add(listener);
+    return { remove: () => linkListeners.delete(listener) };
+  });
+});
+
+afterEach(async () => {
+  for (const { id } of await accounts.list(ctx.db)) await disconnectAccount(ctx, { accountId: id });
+  await standIn.close();
+});
+
+afterAll(() => ctx.engine.stop());
+
+test('the quick action that starts the app opens its screen', async () => {
+  await connect();
+  if (isIos) Settings.set({ launchQuickAction: 'newNote' });
+  else jest.replaceProperty(require('expo-quick-actions'), 'initial', { id: 'newNote' });
+  await render(<App />);
+  await screen.findByLabelText('Post body');
+  expect(screen.queryByLabelText('Title')).toBeNull();
+  expect(quickActions.setItems.mock.lastCall[0].map(({ title }) => title)).toEqual(['New post', 'New note', 'Search']);
+});
+
+test('a quick action over an open post saves that post and opens a new one', async () => {
+  await connect();
+  await render(<App />);
+  await press('New post');
+  await typeInBody('First thought');
+  await act(async () => quickActions.emit('onQuickAction', { id: 'newNote' }));
+  await waitFor(async () => expect(await posts.list(ctx.db)).toMatchObject([{ excerpt: 'First thought' }]));
+  await waitFor(() => expect(editorPage().html).not.toContain('First thought'));
+});
+
+test('a share that starts the app before setup is stored, outlasts the app, and is offered once connected', async () => {
+  shareAtLaunch({ text: 'Low at six.\nhttps://tides.example/', type: 'text' });
+  await render(<App />);
+  await screen.findByText(/What you shared is saved/);
+  expect(shareModule.clearShareIntent).toHaveBeenCalled();
+  await screen.unmount();
+
+  Linking.getInitialURL.mockResolvedValue(null);
+  await connect();
+  await render(<App />);
+  await press('New draft');
+  await waitFor(() =>
+    expect(editorPage()?.html).toMatch(/<blockquote>Low at six\.<\/blockquote>.*data-type="bookmark"/),
+  );
+  expect(await readShares(ctx)).toEqual([]);
+});
+
+test('a photo shared while a post is open joins it, and what was typed stays', async () => {
+  const accountId = await connect();
+  const localId = await createDraft(ctx, { accountId, fields: { title: 'Pier' } });
+  Linking.getInitialURL.mockResolvedValue(`blogeditor://write/${localId}`);
+  await render(<App />);
+  await typeInBody('Typed just now.');
+
+  const uri = isIos ? 'file:///group/pier.jpg' : 'content://media/1';
+  phone.disk.set(uri, require('node:fs').readFileSync('tests/fixtures/sideways-with-gps.jpg'));
+  const place = isIos ? { path: uri } : { contentUri: uri, filePath: '/storage/unreadable.jpg' };
+  await shareWhileRunning({ files: [{ ...place, fileName: 'pier.jpg', mimeType: 'image/jpeg' }], type: 'media' });
+  await press('Add to an existing draft');
+  await press(/^Pier/);
+  await waitFor(() => expect(editorPage().html).toMatch(/Typed just now\..*data-type="image"/));
+});
+
+test('the widget follows the last draft and the count', async () => {
+  const accountId = await connect();
+  await render(<App />);
+  await screen.findByText('No posts yet');
+  const localId = await act(() => createDraft(ctx, { accountId, fields: { title: 'Low tide' } }));
+  await act(async () => phone.setAppState('background'));
+  const expected = ['"Low tide"', '"1 post"', '"New post"', `blogeditor://write/${localId}`];
+  await waitFor(() => expected.forEach((words) => expect(JSON.stringify(drawnWidgets.at(-1))).toContain(words)));
+});
