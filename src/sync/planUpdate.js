@@ -17,6 +17,14 @@ function guardedBody(values, storedBody) {
   return { [format]: `${body} ` };
 }
 
+/** Ghost 5 answers 200 to a new body for an old mobiledoc post and keeps the old one, unless it is converted first. */
+const conversionOf = ({ updatedAt, lexical }) => ({
+  entry: { after: updatedAt, values: { lexical } },
+  request: { updatedAt },
+  options: { convertBody: true },
+  delivers: { patch: {}, intent: null },
+});
+
 /**
  * The next update that brings the site's post (`record.base`, just read) to what was queued. Null when nothing is left.
  * `delivers` is the part of the op that a 200 settles.
@@ -24,6 +32,7 @@ function guardedBody(values, storedBody) {
 export function planUpdate(record, { siteTags, storedBody, siteUrl, now }) {
   const { base: site, write, uuid, journal } = record;
   const changes = effectivePatch(site, write.patch, siteUrl);
+  if (changes.lexical && storedBody.mobiledoc) return conversionOf(site);
   const status = planStatus(write.intent, site, now);
   const slug = plannedSlug(record, queuedVersion(record));
 
@@ -49,7 +58,7 @@ export function planUpdate(record, { siteTags, storedBody, siteUrl, now }) {
   return {
     entry: { after: site.updatedAt, values, ...(slug && { slugSource: slug.slugSource, askedSlug: write.patch.slug }) },
     request: { ...values, ...(needsGuard && guardedBody(values, storedBody)), updatedAt: site.updatedAt },
-    newsletter: status?.newsletter,
+    options: { newsletter: status?.newsletter },
     delivers: { patch, intent: status?.isFinal ? write.intent : null },
   };
 }

@@ -41,8 +41,8 @@ function settled(record, reply, { patch, intent }, surroundings) {
   return reconsiderIncoming(withEdits(next, next.edits), surroundings);
 }
 
-function send(site, { type, base }, { request, newsletter }) {
-  return updatePost(site.client, type, base.id, request, newsletter).catch((error) => {
+function send(site, { type, base }, { request, options }) {
+  return updatePost(site.client, type, base.id, request, options).catch((error) => {
     throw /Date must be at least/.test(error.message)
       ? Object.assign(lateScheduleError(), { wasRejected: true })
       : error;

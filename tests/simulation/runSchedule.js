@@ -77,6 +77,7 @@ export async function runSchedule(schedule, createWorld, name = '0000abcd') {
     if (phone.isMidTransaction()) return;
     for (const row of await phone.peek.all('SELECT * FROM posts', [])) {
       const story = stories.find(({ localId }) => localId === row.localId);
+      if (story && row.notice?.includes('was not deleted')) story.isUncertain = true;
       if (story && !row.queued && row.status === 'draft') story.mayGoPublic = false;
       if (story && row.syncState === 'conflict')
         assert.ok(story.otherChanges.size, 'our own write was taken for a conflict');
@@ -129,6 +130,7 @@ export async function runSchedule(schedule, createWorld, name = '0000abcd') {
       await observe();
     }
     await heal();
+    await observe();
     if (network.violations.length) throw network.violations[0];
     assert.deepEqual(phone.reportedErrors, []);
     for (const story of stories.filter(({ isStarted }) => isStarted))

@@ -42,6 +42,8 @@ export function createWriter({ world, phone, accountId, newWord, newsletter }) {
       await run(story, createDraft, { accountId, fields });
     }
     const post = phone.life.isDead ? null : (await run(story, readPost))?.result;
+    // A refused delete brings the post back, though an earlier attempt may still land.
+    if (post?.notice?.includes('was not deleted')) story.isUncertain = true;
     return post && !post.isDeleted ? post : null;
   }
 

@@ -33,7 +33,7 @@ export async function startBlog({ seed, standIn: options, ...parts } = {}) {
   });
 
   const onSite = () =>
-    site.call('GET', 'posts/?formats=lexical&limit=100&order=id%20asc').body.posts.map(versionFromSite);
+    site.call('GET', 'posts/?formats=lexical,mobiledoc&limit=100&order=id%20asc').body.posts.map(versionFromSite);
   const blog = {
     ctx,
     clock,

@@ -53,8 +53,13 @@ export async function createDraft(client, type, values) {
   return versionFromSite(firstItemOf(response, collection));
 }
 
-export async function updatePost(client, type, id, values, newsletter) {
-  const params = { formats, ...(newsletter && { newsletter: newsletter.slug, email_segment: newsletter.segment }) };
+export async function updatePost(client, type, id, values, { newsletter, convertBody } = {}) {
+  const params = {
+    formats,
+    newsletter: newsletter?.slug,
+    email_segment: newsletter?.segment,
+    convert_to_lexical: convertBody,
+  };
   return versionFromSite(await updateItem(client, collectionOf(type), id, valuesForSite(values), { params }));
 }
 

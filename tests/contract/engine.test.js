@@ -1,0 +1,71 @@
+import { addImages } from '../../src/commands/images';
+import { readPost } from '../../src/commands/openPost';
+import { publishPost, sendPost } from '../../src/commands/publish';
+import { createDraft, saveEdits } from '../../src/commands/saveEdits';
+import { appendBlocks, assetSrc, bodyFrom, imageNode, paragraphsFrom, summarize } from '../../src/content';
+import { posts } from '../../src/db/posts';
+import { systemClock } from '../../src/utils/clock';
+import { httpTransport } from '../support/httpTransport';
+import { connectAndPull, createTestContext } from '../support/testContext';
+import { readFileSync } from 'node:fs';
+import { randomUUID } from 'node:crypto';
+import { describeOnSites } from './harness';
+
+const body = (text) => bodyFrom(paragraphsFrom(text));
+
+describeOnSites('the sync engine', (getSite) => {
+  let ctx;
+  let name;
+
+  beforeEach(async () => {
+    ctx = await createTestContext({ transport: httpTransport, clock: systemClock });
+    name = `engine${randomUUID().slice(0, 8)}`;
+  });
+  afterEach(() => ctx.engine.stop());
+
+  /** Taps, waits for the outbox, and gives the post as the phone has it from the site's last reply. */
+  async function send(command, localId) {
+    await command(ctx, { localId });
+    await ctx.engine.wake();
+    const post = await readPost(ctx, { localId });
+    expect([post.syncState, post.failure, ctx.reportedErrors]).toEqual(['clean', null, []]);
+    return { ...post.fields, status: post.siteStatus, text: summarize(post.fields.lexical).plaintext };
+  }
+
+  test('saves a draft, renames it, and publishes it with an image and a hashtag', async () => {
+    const accountId = await connectAndPull(ctx, getSite());
+    const localId = await createDraft(ctx, { accountId, fields: { title: `${name} first`, lexical: body('Words.') } });
+    await send(sendPost, localId);
+    await saveEdits(ctx, { localId, patch: { title: `${name} second` } });
+    expect(await send(sendPost, localId)).toMatchObject({ slug: `${name}-second`, status: 'draft' });
+
+    const sources = [ctx.photos.offer({ bytes: readFileSync('tests/fixtures/sideways-with-gps.jpg') })];
+    const [{ id }] = (await addImages(ctx, { accountId, localId, sources })).images;
+    const lexical = appendBlocks(body('Words.'), [imageNode({ src: assetSrc(id) }), ...paragraphsFrom(`#${name}`)]);
+    await saveEdits(ctx, { localId, patch: { lexical } });
+    expect(await send(publishPost, localId)).toMatchObject({
+      slug: `${name}-second`,
+      status: 'published',
+      text: 'Words.',
+      tags: [{ name }],
+    });
+    expect((await posts.find(ctx.db, { localId })).thumbnail).toMatch(/^http.*\/content\/images\//);
+  });
+
+  test('changes the tags, and then the body, of an old mobiledoc post', async () => {
+    const mobiledoc = JSON.stringify({
+      version: '0.3.1',
+      atoms: [],
+      cards: [],
+      markups: [],
+      sections: [[1, 'p', [[0, [], 0, 'Old words.']]]],
+    });
+    await getSite().api.post('posts/', { posts: [{ title: name, status: 'published', mobiledoc }] });
+    await connectAndPull(ctx, getSite());
+    const { localId } = await posts.find(ctx.db, { title: name });
+    await saveEdits(ctx, { localId, patch: { tags: [{ name, on: true }] } });
+    expect(await send(sendPost, localId)).toMatchObject({ text: 'Old words.', tags: [{ name }] });
+    await saveEdits(ctx, { localId, patch: { lexical: body('New words.') } });
+    expect(await send(sendPost, localId)).toMatchObject({ text: 'New words.', status: 'published' });
+  });
+});
