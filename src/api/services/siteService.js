@@ -1,3 +1,4 @@
+import { oneLine } from '../../utils/text';
 import { createPlainClient } from '../client';
 import ENDPOINTS from '../endpoints';
 import { itemsOf, SiteError } from '../siteError';
@@ -5,25 +6,32 @@ import { firstItemOf } from './collectionService';
 
 const SITE_PATH = ENDPOINTS.ROOT + ENDPOINTS.SITE;
 
+function refusalOf(status) {
+  if (status >= 500 || status === 429 || status === 408) return 'busy';
+  return status === 401 || status === 403 ? 'forbidden' : 'notFound';
+}
+
+const isGhost = (site) => typeof site?.version === 'string' && /^https?:/.test(site.url) && URL.canParse(site.url);
+
 /**
- * Asks an address, unsigned, whether it is a Ghost site. Null when something else answers.
+ * Asks an address, unsigned, whether it is a Ghost site, and rejects with 'notFound' when something else answers.
  * The admin address is wherever the request ended, since hosted sites redirect to another host.
  */
 export async function discoverSite(transport, address) {
-  const response = await createPlainClient(transport)
+  const { status, data, request } = await createPlainClient(transport)
     .get(address + SITE_PATH)
     .catch(() => Promise.reject(new SiteError('unreachable')));
-  if (response.status >= 500 || response.status === 429) throw new SiteError('busy', { status: response.status });
-  const site = response.data?.site;
-  const endedAt = (response.request?.responseURL || address + SITE_PATH).split('?')[0];
-  if (response.status !== 200 || !site?.version || !site.url || !endedAt.endsWith(SITE_PATH)) return null;
+  const site = data?.site;
+  const endedAt = (request?.responseURL || address + SITE_PATH).split('?')[0];
+  if (status !== 200 || !isGhost(site) || !endedAt.endsWith(SITE_PATH))
+    throw new SiteError(refusalOf(status), { status });
   return {
     adminUrl: endedAt.slice(0, -SITE_PATH.length),
     siteUrl: site.url.replace(/\/$/, ''),
     siteUuid: site.site_uuid ?? null,
     siteVersion: site.version,
     timezone: site.timezone ?? null,
-    name: site.title || new URL(site.url).host,
+    name: oneLine(String(site.title ?? '')) || new URL(site.url).host,
   };
 }
 

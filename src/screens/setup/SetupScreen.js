@@ -1,60 +1,44 @@
-import { useForm } from 'react-hook-form';
-import { View } from 'react-native';
+import { Platform } from 'react-native';
 import { useSelector } from 'react-redux';
 
-import { connectSite, reconnectSite } from '../../commands/connect';
-import { startDemo } from '../../commands/demo';
-import { AppText, Button, FormField, IconButton, Screen } from '../../components/common';
-import AppMark from '../../components/setup/AppMark';
-import useAction from '../../hooks/useAction';
+import { AppText, Screen } from '../../components/common';
+import ConnectForm from '../../components/setup/ConnectForm';
+import SetupIntro from '../../components/setup/SetupIntro';
+import useFeedback from '../../hooks/useFeedback';
 import { selectAccounts } from '../../store/sessionSlice';
 
-export default function SetupScreen({ navigation, route }) {
-  const accounts = useSelector(selectAccounts);
-  const lapsed = accounts.find(({ id }) => id === route.params?.accountId);
-  const connecting = useAction();
-  const exploring = useAction();
-  const { control, handleSubmit, setError } = useForm({
-    defaultValues: { siteUrl: lapsed?.adminUrl ?? '', adminKey: '', staffToken: '' },
-  });
+const WHERE_KEYS_LIVE = Platform.select({
+  web: 'A browser keeps your keys only until this tab is closed.',
+  default: "Your keys stay in this phone's keychain.",
+});
 
-  const connect = handleSubmit(async (form) => {
-    const command = lapsed ? reconnectSite : connectSite;
-    const { ok } = await connecting.attempt(command, { ...form, accountId: lapsed?.id }, { setError });
-    if (ok && lapsed) navigation.goBack();
-  });
+function introFor(route, account) {
+  if (account) {
+    return { title: `Reconnect ${account.name}`, message: 'Your posts are kept, and carry on with the new key.' };
+  }
+  return route.name === 'Setup'
+    ? { title: 'Blog Editor', message: 'Write anywhere. Publish to your Ghost site once you are online.' }
+    : { title: 'Add a blog', message: 'Its posts and keys are kept apart from the others.' };
+}
+
+/** First launch, and also the Connect route: another blog, or with `accountId` new credentials for one. */
+export default function SetupScreen({ navigation, route }) {
+  const { toast } = useFeedback();
+  const account = useSelector(selectAccounts).find(({ id, isDemo }) => id === route.params?.accountId && !isDemo);
+
+  function finish() {
+    if (account) toast({ message: `${account.name} is reconnected` });
+    // A change of account has already taken this screen away.
+    if (navigation.isFocused() && navigation.canGoBack()) navigation.goBack();
+  }
 
   return (
-    <Screen scheme="navy" scroll>
-      {route.name === 'Connect' && <IconButton icon="chevron-back" label="Back" onPress={navigation.goBack} />}
-      <View className="items-center">
-        <AppMark />
-        <AppText variant="title">Connect your blog</AppText>
-      </View>
-      <FormField control={control} name="siteUrl" label="Site URL" inputMode="url" autoCapitalize="none" />
-      <FormField
-        control={control}
-        name="adminKey"
-        label="Admin API key"
-        hint="In Ghost: Settings › Integrations › Add custom integration."
-        secure
-      />
-      <FormField
-        control={control}
-        name="staffToken"
-        label="Staff token"
-        hint="Optional. In Ghost: Your profile › Staff access token."
-        secure
-      />
-      <Button label="Connect" kind="accent" loading={connecting.isBusy} onPress={connect} />
-      {!lapsed && (
-        <Button
-          label="Explore demo"
-          kind="outlined"
-          loading={exploring.isBusy}
-          onPress={() => exploring.attempt(startDemo)}
-        />
-      )}
+    <Screen scheme="navy" scroll className="w-full max-w-md self-center px-6">
+      <SetupIntro {...introFor(route, account)} onBack={route.name === 'Connect' ? navigation.goBack : undefined} />
+      <ConnectForm key={account?.id} account={account} onDone={finish} />
+      <AppText variant="caption" className="mt-auto text-center">
+        No account and no tracking. {WHERE_KEYS_LIVE}
+      </AppText>
     </Screen>
   );
 }

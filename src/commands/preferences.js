@@ -1,0 +1,1 @@
+export const setCrashReporting = (ctx, { isOn }) => ctx.settings.update({ crashReporting: Boolean(isOn) });
