@@ -8,7 +8,7 @@ import { countOf } from '../../utils/text';
 import { AppText, Card, Chip, IconButton } from '../common';
 import MarkedText from './MarkedText';
 import PostImage from './PostImage';
-import { badgeOf, dateLineOf, STATUSES } from './postLabels';
+import { badgeOf, chipOf, dateLineOf } from './postLabels';
 import SyncBadge from './SyncBadge';
 
 const plain = (pieces) => pieces?.map(({ text }) => text).join('');
@@ -27,7 +27,7 @@ function PostRow({ post, onOpen, onMenu }) {
   const quietBadge = badge?.screen ? null : badge;
   const { match } = post;
   const label = labelOf(post);
-  const status = STATUSES[post.status] ?? STATUSES.draft;
+  const status = chipOf(post);
   const facts = `${dateLineOf(post)} · ${countOf(post.wordCount, 'word')}`;
   const spoken = [status.label, quietBadge?.label, facts, plain(match?.tag), plain(match?.passage)];
 

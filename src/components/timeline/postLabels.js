@@ -7,6 +7,12 @@ export const STATUSES = {
   sent: { label: 'Sent', tone: 'primary' },
 };
 
+const PENDING = { draft: 'To unpublish', published: 'To publish', scheduled: 'To schedule', sent: 'To send' };
+
+/** A status that is only queued says so. */
+export const chipOf = ({ status, siteStatus }) =>
+  status === (siteStatus ?? 'draft') ? STATUSES[status] : { label: PENDING[status], tone: 'info' };
+
 export const SORTS = {
   updated: 'Recently updated',
   newest: 'Newest published',

@@ -1,0 +1,58 @@
+import { readStats } from '../../src/commands/stats';
+import { createListReader } from '../../src/commands/timeline';
+import { bodyFrom, paragraphsFrom } from '../../src/content';
+import { connectedContext } from '../support/testContext';
+
+async function blogWith(posts) {
+  const { ctx, site, accountId } = await connectedContext();
+  for (const [index, { text = 'one two', ...fields }] of posts.entries()) {
+    const usual = { title: `Post ${index}`, status: 'published', published_at: new Date(2026, 11, 15).getTime() };
+    site.seed('posts', { ...usual, lexical: bodyFrom(paragraphsFrom(text)), ...fields });
+  }
+  await ctx.engine.pull(accountId);
+  const reader = createListReader();
+  const list = async (view, pages) => (await reader(ctx, { view: { accountId, type: 'post', ...view }, pages })).rows;
+  return { list, stats: (range) => readStats(ctx, { accountId, range }) };
+}
+
+test.each(['updated', 'newest', 'oldest', 'longest', 'shortest'])(
+  'paging by %s lists tied posts once each',
+  async (sort) => {
+    const { list } = await blogWith(Array.from({ length: 45 }, () => ({})));
+    const first = await list({ sort }, 1);
+    const all = await list({ sort }, 3);
+    expect(first).toHaveLength(20);
+    expect(all[0]).toBe(first[0]);
+    expect(new Set(all.map((row) => row.localId)).size).toBe(45);
+  },
+);
+
+test('search needs every word, ignores case and accents, and has no wildcards', async () => {
+  const { list } = await blogWith([{ text: 'Un Café à 100% 東京' }, { text: 'cafe 1000' }]);
+  expect(await list({ search: 'CAFE' })).toHaveLength(2);
+  expect(await list({ search: '_' })).toEqual([]);
+  const rows = await list({ search: 'cafe 100% 東京' });
+  expect(rows).toHaveLength(1);
+  expect(rows[0].match.passage.filter((piece) => piece.isMatch).map((piece) => piece.text)).toEqual([
+    'Café',
+    '100%',
+    '東京',
+  ]);
+});
+
+test('statistics count live posts by local month, and a bar leads to exactly its posts', async () => {
+  const { list, stats } = await blogWith([
+    { text: 'word '.repeat(266), tags: ['Travel'], published_at: new Date(2026, 11, 31, 23, 59).getTime() },
+    { tags: ['Travel', '#import'], published_at: new Date(2027, 0, 4).getTime() },
+    { status: 'draft', published_at: null },
+  ]);
+  const all = await stats('all');
+  expect(all.totals).toEqual({ posts: 2, words: 268, minutes: 3, average: 134 });
+  expect(all.months.map((month) => month.posts)).toEqual([...Array(10).fill(0), 1, 1]);
+  expect(all.streak).toEqual({ current: 2, best: 2 });
+  expect(all.tags).toEqual([{ name: 'Travel', count: 2 }]);
+  expect(all.standing).toEqual({ published: 2, drafts: 1, scheduled: 0, waiting: 0 });
+  expect((await stats(2026)).totals.posts).toBe(1);
+  const december = await list({ filters: { status: 'live', period: all.months[10] } });
+  expect(december.map((row) => row.title)).toEqual(['Post 0']);
+});
