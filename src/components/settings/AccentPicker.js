@@ -7,7 +7,7 @@ import FieldFrame from '../common/FieldFrame';
 export default function AccentPicker({ label, value, onChange, error }) {
   return (
     <FieldFrame label={label} hint={accents[value]?.label} error={error}>
-      <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-1">
+      <View role="radiogroup" aria-label={label} className="max-w-xs flex-row flex-wrap justify-between">
         {Object.entries(accents).map(([name, accent]) => (
           <Pressable
             key={name}

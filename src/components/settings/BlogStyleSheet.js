@@ -23,7 +23,7 @@ export default function BlogStyleSheet({ account, onClose }) {
   return (
     <Sheet visible title="Emoji and accent" onClose={onClose}>
       <FormField control={control} name="emoji" label="Emoji" hint="Type any one, or pick below." autoCorrect={false} />
-      <View role="radiogroup" aria-label="Suggestions" className="flex-row flex-wrap gap-1">
+      <View role="radiogroup" aria-label="Suggestions" className="max-w-xs flex-row flex-wrap justify-between">
         {SUGGESTIONS.map((emoji) => (
           <Pressable
             key={emoji}
