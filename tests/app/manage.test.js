@@ -1,6 +1,7 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
 import App from '../../App';
+import '../../index';
 import { connectSite } from '../../src/commands/connect';
 import { getRuntime } from '../../src/runtime';
 import { phone } from '../support/app/phone';

@@ -107,6 +107,7 @@ test.each(PLAIN_KINDS)('$title: one is created, edited and removed', async ({ ti
   const page = await openList(title, { colorScheme: removal === 'Delete' ? 'light' : 'dark' });
   await tap(page, `New ${noun}`);
   await field(page, 'Name').waitFor();
+  if (noun === 'offer') await page.getByRole('radiogroup', { name: 'Tier' }).getByRole('radio').first().waitFor();
   await expectAccessible(page);
   await fillAndSave(page, { Name: name, ...typed });
   expect(await onSite(collection, name)).toHaveLength(1);
