@@ -12,7 +12,7 @@ export default function FormatButton({ label, icon, glyph, glyphStyle, selected,
       accessibilityState={{ selected }}
       disabled={Boolean(disabled)}
       onPress={onPress}
-      className={`mx-px h-11 w-11 items-center justify-center rounded-xl active:opacity-50 ${selected ? 'bg-accent' : 'bg-transparent'} ${disabled ? 'opacity-40' : ''}`}
+      className={`h-11 w-11 items-center justify-center rounded-xl active:opacity-50 ${selected ? 'bg-accent' : 'bg-transparent'} ${disabled ? 'opacity-40' : ''}`}
     >
       {icon ? (
         <Icon name={icon} tone={tone} />

@@ -5,6 +5,8 @@ import FormatButton from './FormatButton';
 import usePageEvent from './usePageEvent';
 
 const BOLD = { fontFamily: fonts.bold, fontSize: 19 };
+const LARGE = { fontFamily: fonts.semibold, fontSize: 22 };
+const SMALL = { fontFamily: fonts.semibold, fontSize: 15 };
 const SLANTED = { fontFamily: fonts.medium, fontSize: 19, transform: [{ skewX: '-14deg' }] };
 const STRUCK = { fontFamily: fonts.medium, fontSize: 19, textDecorationLine: 'line-through' };
 const QUOTE_MARK = { fontFamily: fonts.bold, fontSize: 34, lineHeight: 44, paddingTop: 14 };
@@ -31,10 +33,10 @@ export default function FormatRow({ session, addingImages, onImage, onLink, onLi
           <FormatButton label="Bold" glyph="B" glyphStyle={BOLD} {...toggle('bold')} />
           <FormatButton label="Italic" glyph="I" glyphStyle={SLANTED} {...toggle('italic')} />
           <FormatButton label="Link" icon="link" selected={Boolean(active.link)} onPress={onLink} />
-          <FormatButton label="Heading" glyph="H2" {...toggle('h2')} />
+          <FormatButton label="Heading" glyph="H" glyphStyle={LARGE} {...toggle('h2')} />
           <FormatButton label="Bulleted list" icon="list" {...toggle('ul')} />
           {onAiEdit ? <FormatButton label="AI edit" icon="sparkles-outline" onPress={() => onAiEdit()} /> : null}
-          <FormatButton label="Subheading" glyph="H3" {...toggle('h3')} />
+          <FormatButton label="Subheading" glyph="H" glyphStyle={SMALL} {...toggle('h3')} />
           <FormatButton label="Numbered list" glyph="1." {...toggle('ol')} />
           <FormatButton label="Quote" glyph="“" glyphStyle={QUOTE_MARK} {...toggle('blockquote')} />
           <FormatButton label="Strikethrough" glyph="S" glyphStyle={STRUCK} {...toggle('strike')} />

@@ -5,7 +5,7 @@ import { assetIdOf, safeUrl } from '../../../content';
 import { Button, FormField, Sheet } from '../../common';
 import useCardForm from './useCardForm';
 
-const PICTURE = { height: 132 };
+const PICTURE = { width: '100%', height: 132 };
 
 export default function ImageSheet({ node, loadPreview, renderAltAssist, onSave, onMakeCover, onRemove, onClose }) {
   const { control, edited, fill, save, close } = useCardForm(node, { onSave, onClose });
