@@ -23,7 +23,7 @@ export const titleFromSite = (title) => (title === UNTITLED ? '' : (title ?? '')
 export const titleAsStored = (title) => titleFromSite(title.trim());
 
 /** Listings leave authors and e-mail out, and then so does the version. */
-function detailsOf({ authors, newsletter, email, email_segment: emailSegment }) {
+function detailsOf({ authors, newsletter, email, email_segment: emailSegment = null }) {
   if (!authors) return null;
   return {
     authors: authors.map(({ id, name }) => ({ id, name })),

@@ -71,8 +71,8 @@ export async function sendUpdate(ctx, site, queued) {
   let plan;
   let recorded;
   const planned = await changeRecord(ctx.db, localId, (record) => {
-    if (!covers(record) || record.incoming || !dequal(record.base, read.base)) return record;
-    if (record.base.updatedAt !== version.updatedAt) return record;
+    const isAsRead = record.base?.updatedAt === version.updatedAt && dequal(record.base.tags, version.tags);
+    if (!covers(record) || record.incoming || !isAsRead) return record;
     plan = planUpdate(record, { siteTags, storedBody, siteUrl: site.account.siteUrl, now: ctx.clock.now() });
     if (!plan) return finished(record);
     recorded = withEntry(record, plan.entry);

@@ -6,7 +6,7 @@ import { appendBlocks, assetSrc, bodyFrom, imageNode, paragraphsFrom, summarize 
 import { posts } from '../../src/db/posts';
 import { systemClock } from '../../src/utils/clock';
 import { httpTransport } from '../support/httpTransport';
-import { connectAndPull, createTestContext } from '../support/testContext';
+import { connectAndPull, createTestContext, PRO } from '../support/testContext';
 import { readFileSync } from 'node:fs';
 import { randomUUID } from 'node:crypto';
 import { describeOnSites } from './harness';
@@ -52,6 +52,19 @@ describeOnSites('the sync engine', (getSite) => {
     expect((await posts.find(ctx.db, { localId })).thumbnail).toMatch(/^http.*\/content\/images\//);
   });
 
+  test('publishes a page and updates it', async () => {
+    ctx.billing.entitlement = PRO;
+    const accountId = await connectAndPull(ctx, getSite());
+    const localId = await createDraft(ctx, {
+      accountId,
+      type: 'page',
+      fields: { title: name, lexical: body('About.') },
+    });
+    expect(await send(publishPost, localId)).toMatchObject({ slug: name, status: 'published' });
+    await saveEdits(ctx, { localId, patch: { lexical: body('About us.') } });
+    expect(await send(sendPost, localId)).toMatchObject({ text: 'About us.' });
+  });
+
   test('changes the tags, and then the body, of an old mobiledoc post', async () => {
     const mobiledoc = JSON.stringify({
       version: '0.3.1',
@@ -60,7 +73,7 @@ describeOnSites('the sync engine', (getSite) => {
       markups: [],
       sections: [[1, 'p', [[0, [], 0, 'Old words.']]]],
     });
-    await getSite().api.post('posts/', { posts: [{ title: name, status: 'published', mobiledoc }] });
+    await getSite().api.make('posts', { title: name, status: 'published', mobiledoc });
     await connectAndPull(ctx, getSite());
     const { localId } = await posts.find(ctx.db, { title: name });
     await saveEdits(ctx, { localId, patch: { tags: [{ name, on: true }] } });

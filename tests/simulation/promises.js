@@ -22,11 +22,16 @@ const tagsOf = ({ tags }) => tags.map(({ name }) => name).sort();
 const has = (version, word) => summarize(version.lexical).plaintext.split('\n').includes(word);
 
 /** Called for every write of the phone's that the site accepts, at the moment it does. */
-export function checkAcceptedWrite(story, asked, post) {
+export function checkAcceptedWrite(story, asked, post, { isPrompt, landedBeforeFailing }) {
   const text = JSON.stringify(asked);
   assert.ok(!text.includes('asset:'), 'a local image path reached the site');
   for (const word of story.untappedWords) assert.ok(!text.includes(word), `${word} was sent, though only autosaved`);
   if (asked.status && asked.status !== 'draft') assert.ok(story.mayGoPublic, 'a post went public with nobody asking');
+  const marker = !asked.updated_at && asked.codeinjection_foot;
+  if (marker && !story.otherChanges.has('delete')) {
+    assert.ok(!isPrompt || !story.findableMarkers.has(marker), 'a post was created again though the site had it');
+  }
+  if (marker && landedBeforeFailing) story.findableMarkers.add(marker);
   if (post.email) story.emailIds.add(post.email.id);
 }
 

@@ -23,18 +23,23 @@ const newStory = (name, index) => ({
   otherChanges: new Set(),
   touchedMarkedDrafts: new Set(),
   emailIds: new Set(),
+  findableMarkers: new Set(),
 });
 
 function createNetwork({ writeFaults, readFaults }, stories) {
   const network = { isFaulty: false, isDown: false, violations: [] };
   const left = { write: [...writeFaults], read: [...readFaults] };
 
-  function watch({ body }, reply) {
+  function watch({ body }, reply, fault) {
     if (!body?.posts || !reply || reply.status >= 300) return;
     const [post] = JSON.parse(reply.body).posts;
     const story = stories.find(({ token }) => post.title.includes(token));
     try {
-      if (story) checkAcceptedWrite(story, body.posts[0], post);
+      if (story)
+        checkAcceptedWrite(story, body.posts[0], post, {
+          isPrompt: !fault.delay,
+          landedBeforeFailing: fault.drop === 'reply' || fault.acts,
+        });
     } catch (error) {
       network.violations.push(error);
     }
@@ -43,7 +48,7 @@ function createNetwork({ writeFaults, readFaults }, stories) {
   network.decide = (request) => {
     if (network.isDown) return FAULTS.lostRequest;
     const fault = FAULTS[(network.isFaulty && left[request.method === 'GET' ? 'read' : 'write'].shift()) || 'none'];
-    return { ...fault, after: (reply) => watch(request, reply) };
+    return { ...fault, after: (reply) => watch(request, reply, fault) };
   };
   return network;
 }
@@ -113,6 +118,8 @@ export async function runSchedule(schedule, createWorld, name = '0000abcd') {
       }
       await phone.run(({ engine }) => engine.wake());
       await observe();
+      const spinning = (await unfinishedOps()).filter(({ errorKind }) => errorKind === 'collision');
+      assert.deepEqual(spinning, [], 'an update cannot get through without the help of a pull');
       await phone.run(({ engine }) => engine.pullQuietly(accountId));
       // The daily sweep is what catches changes that do not move updated_at.
       phone.clockOffset += DAY;

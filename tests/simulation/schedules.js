@@ -5,7 +5,8 @@ import { REPLIES } from '../support/faults';
 
 const weighted = (...pairs) => fc.oneof(...pairs.map(([weight, arbitrary]) => ({ weight, arbitrary })));
 const is = fc.constant;
-const story = fc.nat(2);
+// Most actions fall on one post, since it is their pile-up that finds faults.
+const story = weighted([3, is(0)], [1, fc.nat(2)]);
 const action = (name, fields = {}) =>
   fc.record({ name: is(name), ...fields, thenSteps: weighted([3, fc.nat(6)], [3, fc.nat(25)], [2, is(120)]) });
 
@@ -33,14 +34,25 @@ export const FAULTS = {
 };
 
 const anyFault = fc.constantFrom(...Object.keys(FAULTS));
-const unknownOutcome = fc.constantFrom('lostReply', 'landsSoon', 'landsLate', 'landsVeryLate');
+const unknownOutcome = fc.constantFrom(
+  'lostReply',
+  'lostReply',
+  'landsSoon',
+  'landsLate',
+  'landsVeryLate',
+  'slow',
+  'slow',
+);
+
+const field = fc.constantFrom('body', 'body', 'title', 'excerpt', 'tag', 'untag', 'alt', 'image');
 
 const actions = weighted(
+  [12, action('typeAndSave', { story, field })],
   [
     10,
     action('type', {
       story,
-      field: fc.constantFrom('body', 'body', 'title', 'excerpt', 'tag', 'untag', 'alt', 'image'),
+      field,
     }),
   ],
   [8, action('publish', { story, mail: fc.boolean() })],

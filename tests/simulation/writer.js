@@ -88,8 +88,12 @@ export function createWriter({ world, phone, accountId, newWord, newsletter }) {
     if (post) await act(story, post, options);
   };
 
-  return {
+  const actions = {
     close,
+    async typeAndSave(story, options) {
+      await actions.type(story, options);
+      await actions.save(story);
+    },
     open: onPost(async (story) => {
       if (story.editor) return close(story);
       const release = holdPost(phone.ctx, story.localId, { flush: async () => true });
@@ -143,4 +147,5 @@ export function createWriter({ world, phone, accountId, newWord, newsletter }) {
       if (!phone.life.isDead && (await run(story, undoDelete))) story.isDeleted = false;
     }),
   };
+  return actions;
 }
