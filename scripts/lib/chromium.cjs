@@ -16,4 +16,4 @@ function findChromium() {
 const launchChromium = (options) =>
   require('playwright-core').chromium.launch({ executablePath: findChromium(), ...options });
 
-module.exports = { launchChromium };
+module.exports = { findChromium, launchChromium };

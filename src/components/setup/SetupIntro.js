@@ -11,7 +11,7 @@ export default function SetupIntro({ title, message, onBack }) {
       {onBack && (
         <IconButton icon="chevron-back" size={26} label="Back" className="absolute -left-3 top-0" onPress={onBack} />
       )}
-      <Image source={require('../../../assets/splash.png')} alt="" style={MARK_SIZE} />
+      <Image source={require('../../../assets/splash.png')} accessibilityLabel="" style={MARK_SIZE} />
       <AppText variant="title" numberOfLines={3} className="text-center">
         {title}
       </AppText>

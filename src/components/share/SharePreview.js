@@ -13,7 +13,7 @@ function Photo({ path }) {
   const { data: uri } = useRead(sharedPhotoUri, { path });
   return (
     <View className="h-16 w-16 overflow-hidden rounded-xl bg-sunken">
-      {uri ? <Image source={{ uri }} contentFit="cover" alt="" style={StyleSheet.absoluteFill} /> : null}
+      {uri ? <Image source={{ uri }} contentFit="cover" accessibilityLabel="" style={StyleSheet.absoluteFill} /> : null}
     </View>
   );
 }

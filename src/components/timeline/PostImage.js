@@ -16,7 +16,13 @@ export default function PostImage({ src, icon = 'image-outline', className = '' 
     <View aria-hidden className={`items-center justify-center overflow-hidden rounded-xl bg-sunken ${className}`}>
       <Icon name={icon} size={24} tone="outline" />
       {uri ? (
-        <Image source={{ uri }} recyclingKey={uri} contentFit="cover" alt="" style={StyleSheet.absoluteFill} />
+        <Image
+          source={{ uri }}
+          recyclingKey={uri}
+          contentFit="cover"
+          accessibilityLabel=""
+          style={StyleSheet.absoluteFill}
+        />
       ) : null}
     </View>
   );
