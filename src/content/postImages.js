@@ -1,9 +1,10 @@
 import { assetIdOf, assetIdsIn, mapBlocks } from '.';
+import { isLocalPhoto } from './assets';
 
 /** The local photos that a patch or a version shows, cover included. */
 export function localImagesIn({ lexical, featureImage }) {
   const cover = featureImage ? assetIdOf(featureImage) : null;
-  return [...new Set([...(lexical ? assetIdsIn(lexical) : []), ...(cover ? [cover] : [])])];
+  return [...new Set([...(lexical ? assetIdsIn(lexical) : []), ...(isLocalPhoto(cover) ? [cover] : [])])];
 }
 
 /** Points images and the cover elsewhere; `sources` maps an old address to its new one. */

@@ -7,8 +7,16 @@ import { unpublishPost } from '../commands/publish';
 import { UNDO_WINDOW } from '../constants/timing';
 import { isLive } from '../content/postFields';
 import { copyText, openWebPage } from '../platform/links';
+import useAccount from './useAccount';
 import useAction from './useAction';
 import useFeedback from './useFeedback';
+
+const NO_DEMO_PAGE = {
+  title: 'The demo has no web pages',
+  message:
+    'Its site lives inside this app, so there is no address to open or share. With your own blog, this leads to the post.',
+  choices: [{ id: 'ok', label: 'OK', kind: 'filled' }],
+};
 
 /**
  * What can be done to a post from any menu. `menuFor(post)` gives ActionMenu entries, from a timeline row or a standing.
@@ -18,14 +26,16 @@ export default function usePostActions({ before, onDeleted } = {}) {
   const navigation = useContext(NavigationContainerRefContext);
   const { attempt } = useAction();
   const { toast, ask } = useFeedback();
+  const isDemo = Boolean(useAccount().account?.isDemo);
 
   return useMemo(() => {
     const change = async (command, localId) => (await before?.()) !== false && (await attempt(command, { localId })).ok;
 
-    const view = (url) => attempt(() => openWebPage(url));
+    const view = (url) => (isDemo ? ask(NO_DEMO_PAGE) : attempt(() => openWebPage(url)));
 
     async function copyLink(url) {
-      if ((await attempt(() => copyText(url))).ok) toast({ message: 'Link copied' });
+      if (isDemo) await ask(NO_DEMO_PAGE);
+      else if ((await attempt(() => copyText(url))).ok) toast({ message: 'Link copied' });
     }
 
     async function remove({ localId }) {
@@ -81,5 +91,5 @@ export default function usePostActions({ before, onDeleted } = {}) {
     }
 
     return { menuFor, remove, cancel, view, copyLink };
-  }, [ask, attempt, before, navigation, onDeleted, toast]);
+  }, [ask, attempt, before, isDemo, navigation, onDeleted, toast]);
 }

@@ -2,6 +2,9 @@ import { createContext, useContext } from 'react';
 
 export const OverlayContext = createContext(null);
 
+// Set by whatever lies under the status bar in place of the screen: 'light' or 'dark'.
+export const StatusBarStyleContext = createContext(null);
+
 export const InSheetContext = createContext(false);
 
 export const InSectionContext = createContext(false);
