@@ -5,6 +5,7 @@ import { createDraft, saveEdits } from '../../src/commands/saveEdits';
 import { appendBlocks, assetSrc, bodyFrom, imageNode, paragraphsFrom, summarize } from '../../src/content';
 import { posts } from '../../src/db/posts';
 import { systemClock } from '../../src/utils/clock';
+import { OLD_MOBILEDOC as mobiledoc } from '../fixtures/oldPost';
 import { httpTransport } from '../support/httpTransport';
 import { connectAndPull, createTestContext, PRO } from '../support/testContext';
 import { readFileSync } from 'node:fs';
@@ -66,13 +67,6 @@ describeOnSites('the sync engine', (getSite) => {
   });
 
   test('changes the tags, and then the body, of an old mobiledoc post', async () => {
-    const mobiledoc = JSON.stringify({
-      version: '0.3.1',
-      atoms: [],
-      cards: [],
-      markups: [],
-      sections: [[1, 'p', [[0, [], 0, 'Old words.']]]],
-    });
     await getSite().api.make('posts', { title: name, status: 'published', mobiledoc });
     await connectAndPull(ctx, getSite());
     const { localId } = await posts.find(ctx.db, { title: name });

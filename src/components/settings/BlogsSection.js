@@ -53,7 +53,6 @@ export default function BlogsSection() {
       <ListRow
         icon="add"
         title="Add blog"
-        aria-label="Add blog"
         value={hasPro ? `${accounts.filter(({ isDemo }) => !isDemo).length} of ${PRO_ACCOUNTS}` : undefined}
         right={!hasPro && !canAddBlog && <Chip label="Pro" tone="accent" />}
         onPress={addBlog}

@@ -17,7 +17,6 @@ export default function ProSection() {
       <ListRow
         icon="star-outline"
         title={title}
-        aria-label={title}
         subtitle={describeEntitlement(entitlement)}
         onPress={() => navigation.navigate('Upgrade')}
       />

@@ -18,14 +18,13 @@ export default function ThisBlogSection() {
   const { account, isPro, isStaff } = useAccount();
   const [sheet, setSheet] = useState(null);
   const closeSheet = () => setSheet(null);
-  const row = (title) => ({ title, 'aria-label': title });
 
   return (
     <>
       <Section title="This blog">
-        <ListRow {...row('Outbox')} icon="cloud-upload-outline" onPress={() => navigation.navigate('Outbox')} />
+        <ListRow title="Outbox" icon="cloud-upload-outline" onPress={() => navigation.navigate('Outbox')} />
         <ListRow
-          {...row('Emoji and accent')}
+          title="Emoji and accent"
           icon="color-palette-outline"
           right={!isPro && <Chip label="Pro" tone="accent" />}
           onPress={async () => (await attempt(checkStyling, { accountId: account.id })).ok && setSheet('style')}
@@ -33,21 +32,21 @@ export default function ThisBlogSection() {
         {!account.isDemo && [
           <ListRow
             key="staff"
-            {...row(isStaff ? 'Replace staff token' : 'Add staff token')}
+            title={isStaff ? 'Replace staff token' : 'Add staff token'}
             icon="id-card-outline"
             subtitle={describeStaff(account)}
             onPress={() => setSheet('staff')}
           />,
           <ListRow
             key="reconnect"
-            {...row('Reconnect')}
+            title="Reconnect"
             icon="key-outline"
             subtitle="Enter a new key or address"
             onPress={() => navigation.navigate('Connect', { accountId: account.id })}
           />,
           <ListRow
             key="site"
-            {...row('Open site')}
+            title="Open site"
             icon="open-outline"
             onPress={() => attempt(() => openWebPage(account.siteUrl))}
           />,

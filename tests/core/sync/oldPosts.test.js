@@ -1,13 +1,6 @@
 import { sendPost } from '../../../src/commands/publish';
+import { OLD_MOBILEDOC as mobiledoc } from '../../fixtures/oldPost';
 import { body, startBlog, textOf } from '../../support/blog';
-
-const mobiledoc = JSON.stringify({
-  version: '0.3.1',
-  atoms: [],
-  cards: [],
-  markups: [],
-  sections: [[1, 'p', [[0, [], 0, 'Old words.']]]],
-});
 
 describe.each(['5.130', '6.65'])('a mobiledoc post on Ghost %s', (version) => {
   async function withOldPost() {
