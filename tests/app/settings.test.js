@@ -43,7 +43,7 @@ afterAll(() => ctx.engine.stop());
 async function tapAddBlog() {
   await render(<App />);
   await press('Settings', 'tab');
-  await press(/^Add blog/);
+  await press(/Add blog/);
 }
 
 test('Acceptance check 5: Free limit', async () => {

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { AppText, Button, Notice, Sheet, TextField } from '../common';
-import useGuardedClose from '../editor/body/useGuardedClose';
+import useGuardedClose from '../../hooks/useGuardedClose';
 import SuggestionStatus from './SuggestionStatus';
 
 const Column = ({ title, className, children }) => (

@@ -3,7 +3,7 @@ import { useForm } from 'react-hook-form';
 import { removeCloudKey, saveCloudAccess } from '../../commands/aiSettings';
 import useAction from '../../hooks/useAction';
 import { Button, FormField, Sheet } from '../common';
-import useGuardedClose from '../editor/body/useGuardedClose';
+import useGuardedClose from '../../hooks/useGuardedClose';
 
 export default function CloudKeySheet({ cloud, onSaved, onClose }) {
   const { id: provider, name, hasKey, modelId, defaultModelId } = cloud;

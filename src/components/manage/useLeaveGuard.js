@@ -1,7 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
 
-import useGuardedClose from '../editor/body/useGuardedClose';
+import useGuardedClose from '../../hooks/useGuardedClose';
 
 /** Leaving the screen while `isDirty` asks first. The function returned leaves without asking. */
 export default function useLeaveGuard(isDirty) {

@@ -8,7 +8,7 @@ import useAction from '../../hooks/useAction';
 import useFeedback from '../../hooks/useFeedback';
 import { countOf } from '../../utils/text';
 import { Button, FormField, Sheet } from '../common';
-import useGuardedClose from '../editor/body/useGuardedClose';
+import useGuardedClose from '../../hooks/useGuardedClose';
 import ProPrompt from './ProPrompt';
 
 const NAME_RULES = { validate: (name) => problemWith(TEMPLATE_NAME, name) };

@@ -4,7 +4,7 @@ import { addStaffToken, removeStaffToken } from '../../commands/connect';
 import useAction from '../../hooks/useAction';
 import useFeedback from '../../hooks/useFeedback';
 import { AppText, Button, Sheet } from '../common';
-import useGuardedClose from '../editor/body/useGuardedClose';
+import useGuardedClose from '../../hooks/useGuardedClose';
 import CredentialField from '../setup/CredentialField';
 
 export default function StaffTokenSheet({ account, onClose }) {

@@ -2,7 +2,7 @@ import { useForm } from 'react-hook-form';
 import { safeUrl } from '../../../content';
 import { Button, Sheet } from '../../common';
 import AddressField from './AddressField';
-import useGuardedClose from './useGuardedClose';
+import useGuardedClose from '../../../hooks/useGuardedClose';
 
 const isWebAddress = (typed) => Boolean(safeUrl(typed)?.startsWith('http'));
 

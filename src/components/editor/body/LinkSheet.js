@@ -1,7 +1,7 @@
 import { useForm } from 'react-hook-form';
 import { Button, FormField, Sheet } from '../../common';
 import AddressField, { linkAddress } from './AddressField';
-import useGuardedClose from './useGuardedClose';
+import useGuardedClose from '../../../hooks/useGuardedClose';
 
 export default function LinkSheet({ link, onSave, onRemove, onClose }) {
   const { control, handleSubmit, formState } = useForm({ defaultValues: { url: link.url, text: '' } });

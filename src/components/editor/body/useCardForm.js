@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { cardFields, withCardFields } from '../../../content';
-import useGuardedClose from './useGuardedClose';
+import useGuardedClose from '../../../hooks/useGuardedClose';
 
 // A form over the parts of a card that can be edited as text.
 export default function useCardForm(node, { onSave, onClose }) {

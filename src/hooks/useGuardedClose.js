@@ -1,4 +1,4 @@
-import useFeedback from '../../../hooks/useFeedback';
+import useFeedback from './useFeedback';
 
 // Closing a sheet that holds typed text asks first.
 export default function useGuardedClose(isDirty, onClose) {
