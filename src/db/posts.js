@@ -3,7 +3,7 @@ import { defineTable } from './table';
 /** One light row a post, for lists. It is derived from the post's record: write it through records.js only. */
 export const posts = defineTable('posts', { json: ['tags'], flags: ['hasImage', 'queued', 'deletedPending'] });
 
-const SITE_COLUMNS = 'localId, remoteId, remoteUpdatedAt, tags, url';
+const SITE_COLUMNS = 'localId, remoteId, remoteUpdatedAt, siteStatus, tags';
 
 export async function postsByRemoteId(sql, accountId, remoteIds) {
   const rows = await sql.all(

@@ -8,9 +8,11 @@ import { deletedAmong } from '../db/tombstones';
 import { markedUuid } from './marker';
 import { receive, receiveDeletion, surroundingsOf } from './receive';
 
-/** A change of tags alone does not move updated_at, so they are compared too when the site gave them. */
-export const isUpToDate = (row, updatedAt, tags) =>
-  row.remoteUpdatedAt === updatedAt && (!tags || row.tags.join('\n') === tags.map((tag) => tag.name).join('\n'));
+/** A change of tags does not move updated_at, nor does a schedule that comes due within the second it was set. */
+export const isUpToDate = (row, { updatedAt, status, tags }) =>
+  row.remoteUpdatedAt === updatedAt &&
+  row.siteStatus === status &&
+  (!tags || row.tags.join('\n') === tags.map((tag) => tag.name).join('\n'));
 
 function recordOf(ctx, accountId, type, version) {
   const localId = ctx.newId();
@@ -48,10 +50,7 @@ export const storePulled = (ctx, account, type, versions, alsoWrite) =>
       added.map((version) => recordOf(ctx, account.id, type, version)),
     );
 
-    const outdated = [...known.values()].filter((row) => {
-      const { updatedAt, tags } = byId.get(row.remoteId);
-      return !isUpToDate(row, updatedAt, tags);
-    });
+    const outdated = [...known.values()].filter((row) => !isUpToDate(row, byId.get(row.remoteId)));
     for (const { localId, remoteId } of outdated) {
       await changeStored(tx, localId, (record) =>
         receive(record, byId.get(remoteId), surroundingsOf(ctx, account, localId)),

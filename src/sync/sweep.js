@@ -13,10 +13,10 @@ export async function sweep(ctx, { account, client }, type, { withTags }) {
   // Read first, so that a post created while the list is on its way is not taken for deleted.
   const unlisted = new Map((await postsOnSite(ctx.db, account.id, type)).map((row) => [row.remoteId, row]));
   const differing = [];
-  for (const { id, updated_at: updatedAt, tags } of await listOutlines(client, type, { withTags })) {
+  for (const { id, updated_at: updatedAt, status, tags } of await listOutlines(client, type, { withTags })) {
     const row = unlisted.get(id);
     unlisted.delete(id);
-    if (!row || !isUpToDate(row, updatedAt, withTags ? tags : null)) differing.push(id);
+    if (!row || !isUpToDate(row, { updatedAt, status, tags: withTags && tags })) differing.push(id);
   }
   // Pages shift under a listing, so a post counts as deleted only once asking for it by id finds nothing.
   await inParallel(chunksOf([...differing, ...unlisted.keys()], IDS_A_REQUEST), async (ids) => {

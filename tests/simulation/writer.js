@@ -15,7 +15,9 @@ import { isLive } from '../../src/content/postFields';
 import { UserError } from '../../src/utils/errors';
 import { KILLED } from './phone';
 
-const PHOTO = readFileSync('tests/fixtures/sideways-with-gps.jpg');
+// Padded, because the test double makes a photo smaller by cutting its end off, and Ghost must still be able to read it.
+const JPEG = readFileSync('tests/fixtures/sideways-with-gps.jpg');
+const PHOTO = Buffer.concat([JPEG], 4 * JPEG.length);
 
 /** The person with the phone. Each action does what the screens would, and notes in the story what was asked for. */
 export function createWriter({ world, phone, accountId, newWord, newsletter }) {

@@ -18,10 +18,10 @@ export async function listPosts(client, type, params) {
 export const countPosts = async (client, type) =>
   (await listPage(client, collectionOf(type), { limit: 1, fields: 'id' })).total;
 
-/** Every post's id and date, and its tags if asked: enough to tell which ones to fetch. */
+/** Every post's id, date and status, and its tags if asked: enough to tell which ones to fetch. */
 export const listOutlines = (client, type, { withTags }) =>
   listAll(client, collectionOf(type), {
-    fields: 'id,updated_at',
+    fields: 'id,updated_at,status',
     order: 'id desc',
     ...(withTags && { include: 'tags' }),
   });

@@ -67,6 +67,15 @@ test('a refresh brings edits, new posts, backdated imports and deletions', async
   expect(await titles(blog)).toContain('Imported');
 });
 
+test('a refresh sees a schedule come due within the second that it was set', async () => {
+  const blog = await startBlog({
+    seed: (site) => site.seed('posts', { title: 'Due', status: 'scheduled', published_at: '2030-01-01' }),
+  });
+  blog.site.state.posts[0].status = 'published';
+  await blog.pull();
+  expect(await blog.rows()).toMatchObject([{ status: 'published' }]);
+});
+
 test('a post dated far ahead does not hide later changes', async () => {
   const seed = (site) => [
     archiveOf(1)(site),
