@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { View } from 'react-native';
 
 import {
@@ -36,6 +36,7 @@ export default function NoteComposer({ accountId, inReplyTo = '', onPosted }) {
   const { data: draft } = useRead(readNoteDraft, where, ['social_drafts']);
   const [typed, setTyped] = useState(null);
   const [error, setError] = useState(null);
+  const box = useRef(null);
   const text = typed ?? draft?.text ?? '';
   const length = noteLength(text);
   const noun = inReplyTo ? 'Reply' : 'Note';
@@ -46,16 +47,15 @@ export default function NoteComposer({ accountId, inReplyTo = '', onPosted }) {
     runCommand(saveNoteDraft, { ...where, text: next }).catch(({ message }) => setError(message));
   }
 
+  // The reply sheet can be closed while it is still posting.
+  const showFailure = (_field, { message }) => (box.current ? setError(message) : toast({ message, tone: 'danger' }));
+
   async function post() {
     if (!account.socialConfirmed && length <= MAX_NOTE_LENGTH) {
       if ((await ask(PUBLIC_QUESTION)) !== 'post' || !(await attempt(confirmPublicPosting, where)).ok) return;
     }
     setError(null);
-    const { ok } = await attempt(
-      postNote,
-      { ...where, text },
-      { setError: (_field, { message }) => setError(message) },
-    );
+    const { ok } = await attempt(postNote, { ...where, text }, { setError: showFailure });
     if (!ok) return;
     setTyped('');
     toast({ message: `${noun} posted` });
@@ -63,7 +63,7 @@ export default function NoteComposer({ accountId, inReplyTo = '', onPosted }) {
   }
 
   return (
-    <View className="gap-3">
+    <View ref={box} className="gap-3">
       <Notice tone="warning" icon="globe-outline" message="What you post is public and is sent to other servers." />
       <TextField
         multiline
