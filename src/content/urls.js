@@ -1,3 +1,5 @@
+import { DEMO_URL } from '../constants/demo';
+
 const WEB_URL = /^(https?):\/\/([^\s/\\?#]+)([/?#].*)?$/i;
 const HOST = /^(?:\[[\da-f:.]+\]|[^\s@:<>"'()[\]{}|^%,;!*]+)(?::\d{1,5})?$/i;
 const BARE_DOMAIN = /^(?:[^\s.:/?#@]+\.)+[^\s\d.:/?#@][^\s.:/?#@]+(?::\d{1,5})?(?:[/?#]|$)/;
@@ -31,3 +33,6 @@ export const httpUrl = (url) => (typeof url === 'string' && /^\s*https?:\/\//i.t
 export const hostOf = (url) => WEB_URL.exec(httpUrl(url) ?? '')?.[2] ?? null;
 
 export const isSiteUrl = (url, siteUrl) => hostOf(url) !== null && hostOf(url) === hostOf(siteUrl);
+
+/** The web address to load a post's picture from, or null. The demo loads none, not even one pasted into it. */
+export const webImageUrl = (src, siteUrl) => (siteUrl === DEMO_URL ? null : httpUrl(src));

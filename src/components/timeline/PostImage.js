@@ -4,13 +4,14 @@ import { StyleSheet, View } from 'react-native';
 import { imageUri } from '../../commands/images';
 import { assetIdOf } from '../../content/assets';
 import useRead from '../../hooks/useRead';
+import useWebImage from '../../hooks/useWebImage';
 import { Icon } from '../common';
 
 /** A post's picture, from the phone or the web, over an icon that shows when there is none. Sized by `className`. */
 export default function PostImage({ src, icon = 'image-outline', className = '' }) {
   const assetId = assetIdOf(src);
   const { data: localUri } = useRead(imageUri, assetId ? { assetId } : null);
-  const uri = /^https?:\/\//i.test(src ?? '') ? src : localUri;
+  const uri = useWebImage(src) ?? localUri;
 
   return (
     <View aria-hidden className={`items-center justify-center overflow-hidden rounded-xl bg-sunken ${className}`}>

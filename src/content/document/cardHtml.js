@@ -2,13 +2,13 @@ import { assetIdOf } from '../assets';
 import { describeCard } from '../cards';
 import { escapeHtml, htmlToText } from '../html';
 import { stringOf } from '../nodes';
-import { httpUrl, isSiteUrl } from '../urls';
+import { isSiteUrl, webImageUrl } from '../urls';
 
 function pictureUrl(node, siteUrl) {
-  if (node?.type === 'image') return httpUrl(node.src);
-  if (node?.type === 'gallery') return httpUrl(node.images?.[0]?.src);
+  if (node?.type === 'image') return webImageUrl(node.src, siteUrl);
+  if (node?.type === 'gallery') return webImageUrl(node.images?.[0]?.src, siteUrl);
   const thumbnail = node?.type === 'bookmark' && node.metadata?.thumbnail;
-  return isSiteUrl(thumbnail, siteUrl) ? httpUrl(thumbnail) : null;
+  return isSiteUrl(thumbnail, siteUrl) ? webImageUrl(thumbnail, siteUrl) : null;
 }
 
 const isSize = (value) => Number.isInteger(value) && value > 0;

@@ -100,6 +100,7 @@ export default function BodyEditor({
           sheet={sheet}
           session={session}
           insertions={insertions}
+          siteUrl={siteUrl}
           loadPreview={loadPreview}
           renderAltAssist={renderAltAssist}
           onMakeCover={onMakeCover}

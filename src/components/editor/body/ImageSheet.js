@@ -1,16 +1,27 @@
 import { Image } from 'expo-image';
 import { useEffect, useState } from 'react';
 import { View } from 'react-native';
-import { assetIdOf, safeUrl } from '../../../content';
+import { assetIdOf } from '../../../content';
+import { webImageUrl } from '../../../content/urls';
 import { Button, FormField, Sheet } from '../../common';
 import useCardForm from './useCardForm';
 
 const PICTURE = { width: '100%', height: 132 };
 
-export default function ImageSheet({ node, loadPreview, renderAltAssist, onSave, onMakeCover, onRemove, onClose }) {
+export default function ImageSheet({
+  node,
+  siteUrl,
+  loadPreview,
+  renderAltAssist,
+  onSave,
+  onMakeCover,
+  onRemove,
+  onClose,
+}) {
   const { control, edited, fill, save, close } = useCardForm(node, { onSave, onClose });
   const assetId = assetIdOf(node.src);
-  const [preview] = useState(() => (assetId ? loadPreview(assetId).catch(() => null) : safeUrl(node.src)));
+  const webImage = webImageUrl(node.src, siteUrl);
+  const [preview] = useState(() => (assetId ? loadPreview(assetId).catch(() => null) : webImage));
   const [uri, setUri] = useState(null);
 
   useEffect(() => {

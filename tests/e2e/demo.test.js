@@ -1,0 +1,183 @@
+import {
+  appUrl,
+  button,
+  connect,
+  eventually,
+  expectAccessible,
+  field,
+  openApp,
+  postsWith,
+  site,
+  tap,
+  unique,
+} from '../support/e2e';
+import { card, paste, postBody } from '../support/e2e/editor';
+import { addImages } from '../support/e2e/images';
+
+const text = (page, words) => page.getByText(words).filter({ visible: true }).first();
+const see = (page, words) => text(page, words).waitFor();
+const openTab = (page, name) => page.getByRole('tab', { name }).click();
+const banner = (page) => page.getByRole('button', { name: /^Demo: nothing is sent/ });
+const rowOf = (page, title) => page.getByTestId('post-row').filter({ hasText: title });
+
+const strayRequests = (page) =>
+  page.requested.filter((url) => !/^(data|blob|about):/.test(url) && new URL(url).origin !== new URL(appUrl).origin);
+
+const expectPicture = (row) =>
+  eventually(async () => expect(await row.locator('img').evaluate((img) => img.naturalWidth)).toBeGreaterThan(0));
+
+async function openDemo(options) {
+  const page = await openApp(options);
+  await tap(page, 'Explore demo');
+  await button(page, 'First boat').waitFor();
+  return page;
+}
+
+async function flip(page, name) {
+  await banner(page).click();
+  const control = page.getByRole('switch', { name });
+  const was = await control.isChecked();
+  await control.click();
+  await page.getByRole('switch', { name, checked: !was }).waitFor();
+  await tap(page, 'Close');
+}
+
+async function publish(page, title, addMore) {
+  await tap(page, 'New post');
+  await field(page, 'Title').fill(title);
+  await postBody(page).click();
+  await page.keyboard.insertText('Written in the demo.');
+  await addMore?.();
+  await tap(page, 'Publish');
+  await tap(page, 'Publish now');
+}
+
+async function expectOnDemoSite(page, words) {
+  await banner(page).click();
+  await see(page, words);
+  await tap(page, 'Close');
+}
+
+test('Acceptance check 12: Demo isolation', async () => {
+  const title = unique('Demo only');
+  const page = await openDemo();
+  await publish(page, title);
+  await expectOnDemoSite(page, '37 published');
+  expect(strayRequests(page)).toEqual([]);
+
+  const writes = [];
+  page.on('request', (request) => ['GET', 'OPTIONS'].includes(request.method()) || writes.push(request.url()));
+  await openTab(page, 'Settings');
+  await tap(page, 'Connect your own blog');
+  await connect(page, site);
+  await banner(page).waitFor({ state: 'detached' });
+  await page.getByTestId('post-row').first().waitFor();
+  await field(page, 'Search').fill(title);
+  await see(page, /Nothing matches/i);
+  await openTab(page, 'Manage');
+  await see(page, /Managing your site/);
+  expect([await postsWith(title), await postsWith('Skerry'), writes]).toEqual([[], [], []]);
+
+  await openTab(page, 'Settings');
+  await tap(page, 'Explore demo');
+  await button(page, title).waitFor();
+});
+
+test('a tour of the whole demo asks for nothing beyond the app’s own files', async () => {
+  const page = await openDemo();
+  await expectPicture(rowOf(page, 'First boat'));
+  await tap(page, 'Actions for First boat');
+  await text(page, 'View on site').click();
+  await see(page, 'The demo has no web pages');
+  await tap(page, 'OK');
+
+  await field(page, 'Search').fill('small print');
+  await tap(page, 'Fares, times and the small print');
+  await card(page, 'toggle').waitFor();
+  await tap(page, 'Back');
+  await field(page, 'Search').fill('');
+
+  await flip(page, 'Lose the next reply');
+  await publish(page, 'Sent once', () =>
+    addImages(page, 'sideways-with-gps.jpg').then(() => card(page, 'image').waitFor()),
+  );
+  await see(page, 'the reply was lost');
+  await expectOnDemoSite(page, '37 published, 1 scheduled, 3 drafts');
+  await expectPicture(rowOf(page, 'Sent once'));
+
+  await flip(page, 'Go offline');
+  await see(page, 'Offline — changes saved');
+  await publish(page, 'From the mooring', async () => {
+    await paste(page, { html: '<p>Pasted.</p><img src="https://pictures.example/boat.jpg">' });
+    await card(page, 'image').click();
+    await tap(page, 'Close');
+  });
+  await see(page, 'Waiting to upload');
+  await flip(page, 'Go offline');
+  await expectOnDemoSite(page, '38 published');
+
+  await tap(page, 'First boat');
+  await postBody(page).waitFor();
+  await banner(page).click();
+  await expectAccessible(page);
+  await tap(page, /^Edit a post on the site/);
+  await tap(page, 'Back to the post');
+  await postBody(page).getByText('Added on this phone').waitFor();
+  await tap(page, 'Update');
+  await button(page, 'Conflict').click();
+  await see(page, 'Added on the site by a colleague');
+  await tap(page, 'Keep mine');
+  await see(page, 'Updated on the site');
+
+  await tap(page, 'Comments');
+  await see(page, 'I had come about the ladder');
+  await tap(page, 'Back');
+  await openTab(page, 'Stats');
+  await see(page, '18 members');
+  await see(page, 'Writing in the middle of the river');
+  await openTab(page, 'Social');
+  await see(page, 'A spoonbill on the Skerry side');
+
+  await openTab(page, 'Manage');
+  for (const [list, entry] of Object.entries({
+    Pages: 'Finding the ferry',
+    Tags: 'Birds',
+    Members: 'Arlo Finch',
+    Tiers: 'Plank owner',
+    Offers: 'Spring tide',
+    Authors: 'Tomas Reed',
+    Templates: 'No sailings',
+    Newsletters: 'Sailing notices',
+  })) {
+    await tap(page, list);
+    await see(page, entry);
+    await banner(page).waitFor();
+    await tap(page, 'Back');
+  }
+  expect(strayRequests(page)).toEqual([]);
+}, 240_000);
+
+test('the demo outlives its tab, and is reset and removed from Settings', async () => {
+  const page = await openDemo({ colorScheme: 'dark' });
+  await flip(page, 'Go offline');
+  await publish(page, 'Kept');
+  await see(page, 'Waiting to upload');
+  await page.evaluate(() => sessionStorage.clear());
+  await page.reload();
+  await see(page, 'Offline — changes saved');
+  await flip(page, 'Go offline');
+  await expectOnDemoSite(page, '37 published');
+  await expectPicture(rowOf(page, 'First boat'));
+
+  await openTab(page, 'Settings');
+  await expectAccessible(page);
+  await tap(page, 'Reset demo');
+  await tap(page, 'Reset');
+  await see(page, 'The demo is reset');
+  await expectOnDemoSite(page, '36 published');
+  await openTab(page, 'Settings');
+  await tap(page, 'Remove demo');
+  await tap(page, 'Remove');
+  await field(page, 'Site URL').waitFor();
+  expect(await banner(page).count()).toBe(0);
+});
