@@ -4,28 +4,33 @@ import { View } from 'react-native';
 import { connectSite, reconnectSite } from '../../commands/connect';
 import { startDemo } from '../../commands/demo';
 import useAction from '../../hooks/useAction';
+import useFeedback from '../../hooks/useFeedback';
+import useGuardedLeave from '../../hooks/useGuardedLeave';
 import { Button, FormField } from '../common';
 import CredentialField from './CredentialField';
 
 const FIELDS = ['siteUrl', 'adminKey', 'staffToken'];
 
-/** Connects a new blog, or with `account` gives that one new credentials. `onDone` follows a success. */
-export default function ConnectForm({ account, onDone }) {
+/** Connects a new blog, or with `account` gives that one new credentials. A success leaves the screen. */
+export default function ConnectForm({ account }) {
+  const { toast } = useFeedback();
   const { attempt, isBusy } = useAction();
   const demo = useAction();
-  const { control, handleSubmit, setError, setFocus } = useForm({
+  const { control, handleSubmit, setError, setFocus, formState } = useForm({
     defaultValues: { siteUrl: account?.adminUrl ?? '', adminKey: '', staffToken: '' },
   });
+  const leave = useGuardedLeave(formState.isDirty);
 
   async function send(form) {
     const command = account ? reconnectSite : connectSite;
     const { ok, error } = await attempt(command, { ...form, accountId: account?.id }, { setError });
-    if (ok) onDone();
+    if (ok && account) toast({ message: `${account.name} is reconnected` });
+    if (ok) leave();
     else if (error.fields) setFocus(FIELDS.find((name) => error.fields[name]));
   }
 
   const connect = () => !isBusy && !demo.isBusy && handleSubmit(send)();
-  const explore = async () => (await demo.attempt(startDemo)).ok && onDone();
+  const explore = async () => (await demo.attempt(startDemo)).ok && leave();
 
   return (
     <View className="gap-4">

@@ -4,7 +4,6 @@ import { useSelector } from 'react-redux';
 import { AppText, Screen } from '../../components/common';
 import ConnectForm from '../../components/setup/ConnectForm';
 import SetupIntro from '../../components/setup/SetupIntro';
-import useFeedback from '../../hooks/useFeedback';
 import { selectAccounts } from '../../store/sessionSlice';
 
 const WHERE_KEYS_LIVE = Platform.select({
@@ -23,19 +22,12 @@ function introFor(route, account) {
 
 /** First launch, and also the Connect route: another blog, or with `accountId` new credentials for one. */
 export default function SetupScreen({ navigation, route }) {
-  const { toast } = useFeedback();
   const account = useSelector(selectAccounts).find(({ id, isDemo }) => id === route.params?.accountId && !isDemo);
-
-  function finish() {
-    if (account) toast({ message: `${account.name} is reconnected` });
-    // A change of account has already taken this screen away.
-    if (navigation.isFocused() && navigation.canGoBack()) navigation.goBack();
-  }
 
   return (
     <Screen scheme="navy" scroll className="w-full max-w-md self-center px-6">
       <SetupIntro {...introFor(route, account)} onBack={route.name === 'Connect' ? navigation.goBack : undefined} />
-      <ConnectForm key={account?.id} account={account} onDone={finish} />
+      <ConnectForm key={account?.id} account={account} />
       <AppText variant="caption" className="mt-auto text-center">
         No account and no tracking. {WHERE_KEYS_LIVE}
       </AppText>

@@ -1,10 +1,10 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
 
-import useGuardedClose from '../../hooks/useGuardedClose';
+import useGuardedClose from './useGuardedClose';
 
 /** Leaving the screen while `isDirty` asks first. The function returned leaves without asking. */
-export default function useLeaveGuard(isDirty) {
+export default function useGuardedLeave(isDirty) {
   const navigation = useNavigation();
   const isReleased = useRef(false);
   const heldAction = useRef(null);
@@ -19,6 +19,6 @@ export default function useLeaveGuard(isDirty) {
   return () => {
     isReleased.current = true;
     // A slow reply can come after the writer has left, and must not close another screen.
-    if (navigation.isFocused()) navigation.goBack();
+    if (navigation.isFocused() && navigation.canGoBack()) navigation.goBack();
   };
 }
