@@ -5,11 +5,11 @@ describeOnSites('Members', (getSite) => {
   const make = async (fields) => (await add(fields)).item;
 
   test('a new member is free and gets the default newsletter, unless given none', async () => {
-    const member = await make({ name: 'Sample', labels: [{ name: 'VIP' }] });
+    const member = await make({ name: 'Sample', labels: [{ name: 'Gold Card' }] });
     expect(member).toMatchObject({
       status: 'free',
       subscribed: true,
-      labels: [{ name: 'VIP', slug: 'vip' }],
+      labels: [{ name: 'Gold Card', slug: 'gold-card' }],
       tiers: [],
       subscriptions: [],
     });

@@ -119,7 +119,7 @@ export async function runSchedule(schedule, createWorld, name = '0000abcd') {
       await phone.run(({ engine }) => engine.wake());
       await observe();
       const spinning = (await unfinishedOps()).filter(({ errorKind }) => errorKind === 'collision');
-      assert.deepEqual(spinning, [], 'an update cannot get through without the help of a pull');
+      assert.equal(spinning.length, 0, 'an update cannot get through without the help of a pull');
       await phone.run(({ engine }) => engine.pullQuietly(accountId));
       // The daily sweep is what catches changes that do not move updated_at.
       phone.clockOffset += DAY;
