@@ -114,6 +114,7 @@ export default function PostEditor({ post, standing, copy, isNote }) {
         footer={
           <TagRow
             tags={tags}
+            cover={fields.featureImage}
             wordCount={wordCount}
             readOnly={readOnly}
             onEditTags={() => openSheet('tags')}

@@ -2,9 +2,10 @@ import { Pressable, ScrollView, View } from 'react-native';
 
 import { countOf } from '../../utils/text';
 import { AppText, Icon, IconButton } from '../common';
+import PostImage from '../timeline/PostImage';
 
-/** The line between the page and the format row: tags, the word count and the way to Post settings. */
-export default function TagRow({ tags, wordCount, onEditTags, onSettings, readOnly }) {
+/** The line between the page and the format row: tags, the word count, the cover and the way to Post settings. */
+export default function TagRow({ tags, cover, wordCount, onEditTags, onSettings, readOnly }) {
   const names = tags.map(({ name }) => name);
   return (
     <View className="flex-row items-center gap-2 border-t border-line pr-1">
@@ -33,6 +34,17 @@ export default function TagRow({ tags, wordCount, onEditTags, onSettings, readOn
         </Pressable>
       </ScrollView>
       <AppText variant="caption">{countOf(wordCount, 'word')}</AppText>
+      {cover ? (
+        <Pressable
+          role="button"
+          aria-label="Cover"
+          disabled={readOnly}
+          onPress={onSettings}
+          className="-mr-2 h-11 w-11 items-center justify-center active:opacity-60"
+        >
+          <PostImage src={cover} className="h-9 w-9" />
+        </Pressable>
+      ) : null}
       <IconButton icon="options-outline" label="Post settings" disabled={readOnly} onPress={onSettings} />
     </View>
   );
