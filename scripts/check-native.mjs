@@ -42,7 +42,7 @@ function exportBundles() {
 
 // Prebuild rewrites package.json, so it runs in a copy.
 function generateProjects() {
-  for (const name of ['package.json', 'app.json', 'app.config.js', 'assets', 'plugins', 'src']) {
+  for (const name of ['package.json', 'app.json', 'app.config.js', 'assets', 'modules', 'plugins', 'src']) {
     if (existsSync(inProject(name))) cpSync(inProject(name), path.join(scratch, name), { recursive: true });
   }
   symlinkSync(inProject('node_modules'), path.join(scratch, 'node_modules'), 'junction');

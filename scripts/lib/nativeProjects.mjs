@@ -24,11 +24,17 @@ function sourceOf(project, fileName) {
   return found ? readFileSync(found, 'utf8') : '';
 }
 
+function autolinking(project, command, platform) {
+  const options = { cwd: project, stdio: ['ignore', 'pipe', 'inherit'] };
+  return JSON.parse(runNode('node_modules/expo/bin/autolinking', [command, '--platform', platform, '--json'], options));
+}
+
+const linksBackgroundTime = (project, platform) =>
+  JSON.stringify(autolinking(project, 'resolve', platform)).includes('BackgroundTimeModule');
+
 // Gradle merges each library's manifest into the app's, so their requests count too.
 function libraryManifests(project) {
-  const options = { cwd: project, stdio: ['ignore', 'pipe', 'inherit'] };
-  const linked = (command) =>
-    JSON.parse(runNode('node_modules/expo/bin/autolinking', [command, '--platform', 'android', '--json'], options));
+  const linked = (command) => autolinking(project, command, 'android');
   const folders = [
     ...linked('resolve').modules.flatMap((module) => module.projects.map((each) => each.sourceDir)),
     ...Object.values(linked('react-native-config').dependencies).map((each) => each.platforms.android?.sourceDir),
@@ -72,6 +78,7 @@ export async function checkAndroidProject(project, check) {
     'android: links the background task',
     libraryManifests(project).some((file) => file.includes('expo-background-task')),
   );
+  check('android: links the module that finishes sending off screen', linksBackgroundTime(project, 'android'));
   check(
     'android: a share is not repeated from Recents',
     sourceOf(project, 'MainActivity.kt').includes('LAUNCHED_FROM_HISTORY'),
@@ -101,6 +108,8 @@ export function checkIosProject(project, check) {
       app.BGTaskSchedulerPermittedIdentifiers?.includes('com.expo.modules.backgroundtask.processing'),
     String(app.UIBackgroundModes),
   );
+
+  check('ios: links the module that finishes sending off screen', linksBackgroundTime(project, 'apple'));
 
   const hasWidgetTarget = plists.some(
     (each) => each.NSExtension?.NSExtensionPointIdentifier === 'com.apple.widgetkit-extension',

@@ -35,7 +35,38 @@ test('with no screen mounted, the background task publishes a queued post and co
   expect(standIn.site.state.posts).toMatchObject([
     { title: 'Low tide', status: 'published', codeinjection_foot: null },
   ]);
+  expect(phone.requests.filter(({ headers }) => headers['cache-control'] !== 'no-store')).toEqual([]);
   expect(phone.requests.filter(({ url }) => !url.startsWith(standIn.url))).toEqual([]);
   second.engine.stop();
+  await standIn.close();
+});
+
+test('leaving the app just after Publish keeps it going until the post is out', async () => {
+  await phone.wipe();
+  const standIn = await startStandIn();
+  const ctx = await startProcess();
+  const accountId = await require('../../src/commands/connect').connectSite(ctx, {
+    siteUrl: standIn.url,
+    adminKey: standIn.adminKey,
+  });
+  await ctx.engine.pull(accountId);
+  const localId = await require('../../src/commands/saveEdits').createDraft(ctx, {
+    accountId,
+    fields: { title: 'Last ferry' },
+  });
+  const stopTriggers = require('../../src/runtime/triggers').startTriggers(ctx);
+  const { begin, end } = phone.nativeModules.BackgroundTime;
+  const postsAtEnd = new Promise((resolve) =>
+    end.mockImplementationOnce(async () => resolve(standIn.site.state.posts.map(({ status }) => status))),
+  );
+
+  await require('../../src/commands/publish').publishPost(ctx, { localId });
+  phone.setAppState('inactive');
+  phone.setAppState('background');
+  expect(begin).toHaveBeenCalled();
+  expect(await postsAtEnd).toEqual(['published']);
+  expect(end).toHaveBeenCalledTimes(1);
+  stopTriggers();
+  ctx.engine.stop();
   await standIn.close();
 });

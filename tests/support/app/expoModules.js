@@ -53,8 +53,10 @@ export const expoModules = {
     unregisterTaskAsync: async (name) => void registeredTasks.delete(name),
   }),
 
+  BackgroundTime: nativeModule({ begin: jest.fn(async () => {}), end: jest.fn(async () => {}) }),
+
   ExpoShareIntentModule: nativeModule({
-    getShareIntent: jest.fn(),
+    getShareIntent: jest.fn(async () => {}),
     clearShareIntent: jest.fn(),
     hasShareIntent: jest.fn(() => false),
   }),
