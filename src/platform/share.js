@@ -1,3 +1,4 @@
+import { File } from 'expo-file-system';
 import { getShareExtensionKey, parseShareIntent, ShareIntentModule } from 'expo-share-intent';
 import { AppState, Linking, Platform } from 'react-native';
 
@@ -20,18 +21,37 @@ function shareOf(value) {
   };
 }
 
+// The iOS extension copies each photo, location and all, into the app group's folder, which nothing else ever empties.
+function removeExtensionCopies(files) {
+  for (const { uri } of files.filter((file) => file.uri.includes('/Shared/AppGroup/'))) {
+    const copy = new File(uri);
+    if (copy.exists) copy.delete();
+  }
+}
+
 /**
  * Calls `store(share)` for each share from another app, at a cold or a warm start. Gives a function that stops.
  * The library's hook is not used: it forgets a share when the app leaves the foreground, stored or not.
  */
 export function watchShares(store) {
-  const fetchShare = (url) => ShareIntentModule.getShareIntent(url);
+  async function keep(share) {
+    if (!(await store(share))) return;
+    ShareIntentModule.clearShareIntent(getShareExtensionKey({ scheme: SCHEME }));
+    if (Platform.OS === 'ios') removeExtensionCopies(share.files ?? []);
+  }
+  const keepUnreadable = () => keep({});
+  async function fetchShare(url) {
+    try {
+      await ShareIntentModule.getShareIntent(url);
+    } catch {
+      // Android throws when the other app will not describe its file, and would again at every return to this one.
+      await keepUnreadable();
+    }
+  }
   const onLink = (url) => isShareLink(url) && fetchShare(url);
   const subscriptions = [
-    ShareIntentModule.addListener('onChange', async ({ value }) => {
-      if (await store(shareOf(value))) ShareIntentModule.clearShareIntent(getShareExtensionKey({ scheme: SCHEME }));
-    }),
-    ShareIntentModule.addListener('onError', () => store({})),
+    ShareIntentModule.addListener('onChange', ({ value }) => keep(shareOf(value))),
+    ShareIntentModule.addListener('onError', keepUnreadable),
   ];
   if (Platform.OS === 'ios') {
     subscriptions.push(Linking.addEventListener('url', ({ url }) => onLink(url)));

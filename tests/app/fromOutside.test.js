@@ -6,7 +6,7 @@ import '../../index';
 import { disconnectAccount } from '../../src/commands/accounts';
 import { connectSite } from '../../src/commands/connect';
 import { createDraft } from '../../src/commands/saveEdits';
-import { readShares } from '../../src/commands/shareInbox';
+import { discardShare, readShares } from '../../src/commands/shareInbox';
 import { accounts } from '../../src/db/accounts';
 import { posts } from '../../src/db/posts';
 import { getRuntime } from '../../src/runtime';
@@ -103,13 +103,27 @@ test('a photo shared while a post is open joins it, and what was typed stays', a
   await render(<App />);
   await typeInBody('Typed just now.');
 
-  const uri = isIos ? 'file:///group/pier.jpg' : 'content://media/1';
+  const uri = isIos ? 'file:///Containers/Shared/AppGroup/1/pier.jpg' : 'content://media/1';
   phone.disk.set(uri, require('node:fs').readFileSync('tests/fixtures/sideways-with-gps.jpg'));
   const place = isIos ? { path: uri } : { contentUri: uri, filePath: '/storage/unreadable.jpg' };
   await shareWhileRunning({ files: [{ ...place, fileName: 'pier.jpg', mimeType: 'image/jpeg' }], type: 'media' });
   await press('Add to an existing draft');
   await press(/^Pier/);
   await waitFor(() => expect(editorPage().html).toMatch(/Typed just now\..*data-type="image"/));
+  // On iOS the file is the share extension's copy; on Android it is the other app's own.
+  expect(phone.disk.has(uri)).toBe(!isIos);
+});
+
+test('a share that the system cannot hand over is reported, and not asked for again', async () => {
+  await connect();
+  Linking.getInitialURL.mockResolvedValue(isIos ? SHARE_LINK : null);
+  shareModule.clearShareIntent.mockClear();
+  shareModule.getShareIntent.mockRejectedValueOnce(new Error('NullPointerException'));
+  await render(<App />);
+  await screen.findByText(/Nothing came with that share/);
+  expect(shareModule.clearShareIntent).toHaveBeenCalled();
+  const [{ id }] = await readShares(ctx);
+  await act(() => discardShare(ctx, { shareId: id }));
 });
 
 test('the widget follows the last draft and the count', async () => {
