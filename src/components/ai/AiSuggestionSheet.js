@@ -7,7 +7,9 @@ import SuggestionStatus from './SuggestionStatus';
 
 const Column = ({ title, className, children }) => (
   <View role="group" aria-label={title} className={`min-w-0 flex-1 gap-1.5 rounded-xl p-3 ${className}`}>
-    <AppText variant="overline">{title}</AppText>
+    <AppText variant="overline" maxFontSizeMultiplier={1.2}>
+      {title}
+    </AppText>
     {children}
   </View>
 );

@@ -1,18 +1,21 @@
 import { Image } from 'expo-image';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { AppText, IconButton } from '../common';
 
 const MARK_SIZE = { width: 96, height: 96 };
+// Below this height the mark would push the buttons off the first screen.
+const ROOM_FOR_MARK = 760;
 
 export default function SetupIntro({ title, message, onBack }) {
+  const hasRoom = useWindowDimensions().height >= ROOM_FOR_MARK;
   return (
     <View className="items-center gap-1 pb-1">
       {onBack && (
         <IconButton icon="chevron-back" size={26} label="Back" className="absolute -left-3 top-0" onPress={onBack} />
       )}
-      <Image source={require('../../../assets/splash.png')} accessibilityLabel="" style={MARK_SIZE} />
-      <AppText variant="title" numberOfLines={3} className="text-center">
+      {hasRoom && <Image source={require('../../../assets/splash.png')} accessibilityLabel="" style={MARK_SIZE} />}
+      <AppText variant="title" numberOfLines={3} className={`text-center ${onBack ? 'px-8 pt-1' : ''}`}>
         {title}
       </AppText>
       <AppText tone="muted" className="text-center">

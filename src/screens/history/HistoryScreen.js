@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { readHistory, readVersion, restoreContent } from '../../commands/history';
-import { EmptyState, ErrorState, Header, ListRow, Screen, Section, Skeleton } from '../../components/common';
+import { ErrorState, Header, ListRow, Screen, Section, Skeleton } from '../../components/common';
 import VersionPreview from '../../components/history/VersionPreview';
 import SiteRevisions from '../../components/pro/SiteRevisions';
 import useAction from '../../hooks/useAction';
@@ -29,9 +29,9 @@ export default function HistoryScreen({ navigation, route }) {
   const { toast } = useFeedback();
   const [preview, setPreview] = useState(null);
 
-  async function show(versionId) {
+  async function show(versionId, title) {
     const { value } = await attempt(readVersion, { versionId });
-    if (value) setPreview({ when: value.createdAt, fields: value.fields });
+    if (value) setPreview({ title, when: value.createdAt, fields: value.fields });
   }
 
   async function restore() {
@@ -52,17 +52,15 @@ export default function HistoryScreen({ navigation, route }) {
               icon={REASONS[reason][1]}
               title={REASONS[reason][0]}
               subtitle={`${dateAndTime(createdAt)} · ${countOf(wordCount, 'word')}`}
-              onPress={() => show(id)}
+              onPress={() => show(id, REASONS[reason][0])}
             />
           ))}
         </Section>
       ) : null}
       {versions?.length === 0 ? (
-        <EmptyState
-          icon="time-outline"
-          title="No earlier versions on this phone"
-          message="Versions are kept here as you edit and publish this post."
-        />
+        <Section title="On this phone">
+          <ListRow title="No earlier versions" subtitle="Versions are kept here as you edit and publish this post." />
+        </Section>
       ) : null}
       <SiteRevisions localId={localId} onPreview={setPreview} />
       {preview ? (

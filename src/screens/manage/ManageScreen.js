@@ -1,4 +1,5 @@
-import { View } from 'react-native';
+import { useId } from 'react';
+import { useWindowDimensions, View } from 'react-native';
 
 import { KINDS } from '../../commands/manage/kinds';
 import { AppText, Card, Header, Icon, Screen } from '../../components/common';
@@ -7,19 +8,28 @@ import useAccount from '../../hooks/useAccount';
 
 const WHAT_PRO_MANAGES = 'Pages, tags, members, tiers, offers, authors, templates and newsletters, from your phone.';
 
+// Wide enough for the longest title, so large text makes one column.
+const CARD_WIDTH = 136;
+
 function KindCard({ source: { title, icon, about }, onPress }) {
+  const aboutId = useId();
+  const { fontScale } = useWindowDimensions();
   return (
     <Card
       aria-label={title}
+      aria-describedby={aboutId}
       accessibilityHint={about}
-      className="min-w-[136px] grow basis-[40%] gap-1"
+      className="grow basis-[40%] gap-1"
+      style={{ minWidth: CARD_WIDTH * Math.min(fontScale, 2) }}
       onPress={onPress}
     >
       <View className="mb-2 h-11 w-11 items-center justify-center rounded-full bg-primary-tint">
         <Icon name={icon} tone="primary" />
       </View>
       <AppText variant="strong">{title}</AppText>
-      <AppText variant="caption">{about}</AppText>
+      <AppText id={aboutId} variant="caption">
+        {about}
+      </AppText>
     </Card>
   );
 }
