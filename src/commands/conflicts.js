@@ -3,10 +3,11 @@ import { currentVersion, queuedVersion } from '../content/postRecord';
 import { loadRecord } from '../db/records';
 import { addVersion } from '../db/versions';
 import { findClashes } from '../sync/clashes';
-import { carriesWork, rebase } from '../sync/receive';
+import { rebase } from '../sync/receive';
 import { UserError } from '../utils/errors';
 import { replacePostText } from './changePost';
 import { requireAccount } from './gates';
+import { withQueuedWrite } from './queuedWrite';
 
 const isInConflict = (record) => record?.write?.state === 'conflict' && Boolean(record.incoming?.id);
 
@@ -28,7 +29,7 @@ export async function readConflict(ctx, { localId }) {
     clashes: findClashes(record, incoming, siteUrl),
     statusBefore: base.status,
     siteStatus: incoming.status,
-    willBePublic: carriesWork(record.write) && isLive(intentAfterKeeping(record)?.status ?? incoming.status),
+    willBePublic: isLive(intentAfterKeeping(record)?.status ?? incoming.status),
     siteStamp: incoming.updatedAt,
   };
 }
@@ -44,22 +45,25 @@ async function resolve(ctx, { localId, siteStamp }, choose) {
   ctx.engine.wake();
 }
 
+/** Sends the version that was shown as "Yours", which includes anything typed since the conflict arose. */
 export const keepMine = (ctx, choice) =>
-  resolve(ctx, choice, async (record, tx, { siteUrl }) => {
-    const { incoming, write } = record;
+  resolve(ctx, choice, async (stored, tx, { siteUrl }) => {
+    const { incoming } = stored;
+    const record = await withQueuedWrite(ctx, tx, stored, null);
     await addVersion(tx, record, incoming, 'site', ctx.clock.now());
     const mine = queuedVersion(record);
     const clashes = findClashes(record, incoming, siteUrl).filter((name) => name !== 'status');
-    const restored = Object.fromEntries(clashes.map((name) => [name, mine[name]]));
-    const kept = carriesWork(write)
-      ? { write: { ...write, patch: { ...restored, ...write.patch }, intent: intentAfterKeeping(record) } }
-      : { edits: { ...restored, ...record.edits } };
-    return rebase({ ...record, ...kept }, incoming);
+    const patch = { ...Object.fromEntries(clashes.map((name) => [name, mine[name]])), ...record.write.patch };
+    return rebase({ ...record, write: { ...record.write, patch, intent: intentAfterKeeping(record) } }, incoming);
   });
 
 export const takeSites = (ctx, choice) =>
   resolve(ctx, choice, async (record, tx) => {
     await addVersion(tx, record, currentVersion(record), 'mine', ctx.clock.now());
-    // The emptied write still takes the marker out and shuts out late requests, if there are any.
-    return rebase({ ...record, edits: null, write: { ...record.write, patch: {}, intent: null } }, record.incoming);
+    // The emptied write still takes the marker out, shuts out late requests, and unpublishes if that was asked.
+    const unpublish = intentAfterKeeping(record)?.status === 'draft' ? record.write.intent : null;
+    return rebase(
+      { ...record, edits: null, write: { ...record.write, patch: {}, intent: unpublish } },
+      record.incoming,
+    );
   });

@@ -12,10 +12,14 @@ export function holdPost({ openPosts }, localId, editor) {
   };
 }
 
+/** Resolves with whether every editor of the post has saved. */
+export const flushEditors = async ({ openPosts }, localId) =>
+  (await Promise.all((openPosts.get(localId) ?? []).map((editor) => editor.flush()))).every(Boolean);
+
 /** Runs `work`, which changes a post's stored text. An editor that has the post open saves before and reloads after. */
 export async function whileReplacingText(ctx, localId, work) {
-  const saved = await Promise.all((ctx.openPosts.get(localId) ?? []).map((editor) => editor.flush()));
-  if (saved.includes(false)) throw new UserError('The open post could not be saved, so it was left as it is.');
+  if (!(await flushEditors(ctx, localId)))
+    throw new UserError('The open post could not be saved, so it was left as it is.');
   const result = await work();
   ctx.events.emit('replaced', localId);
   return result;

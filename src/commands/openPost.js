@@ -12,7 +12,7 @@ import {
 import { accounts } from '../db/accounts';
 import { postsWithIncoming } from '../db/posts';
 import { changeRecord, loadRecord } from '../db/records';
-import { carriesWork, rebase, reconsiderIncoming, surroundingsOf } from '../sync/receive';
+import { carriesWork, NOTICES, rebase, reconsiderIncoming, surroundingsOf } from '../sync/receive';
 import { readLatest } from '../sync/refreshPost';
 import { requireSite } from './gates';
 import { withLocalImages } from './images';
@@ -27,7 +27,7 @@ function standingOf(record) {
     localId,
     accountId,
     type,
-    notice,
+    notice: record.incoming?.gone ? NOTICES.goneFromSite : notice,
     remoteId: site?.id ?? null,
     status: statusOf(record),
     siteStatus: site?.status ?? null,
@@ -39,6 +39,10 @@ function standingOf(record) {
     hasEdits: Boolean(edits),
     failure: stopped ? { kind: stopped.errorKind, message: stopped.lastError } : null,
     newsletter: (write?.intent ? write.intent.newsletter : siteMailing) ?? null,
+    // Listings leave newsletters out, so offline it may not be known whether a scheduled post has one.
+    isMailingUnknown: write?.intent
+      ? Boolean(write.intent.keepsMailing)
+      : site?.status === 'scheduled' && site.newsletter === undefined,
     email: site?.email ?? null,
     // Hashtags count only if they were added to this text.
     sentLexical: queuedVersion(record).lexical,

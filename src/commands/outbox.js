@@ -1,24 +1,13 @@
-import { mergePatches } from '../content/patch';
 import { listOps, outbox, queueSpareDraftCleanup, READY } from '../db/outbox';
 import { postsWithNotice } from '../db/posts';
 import { changeRecord } from '../db/records';
-import { asLocalDraft, carriesWork, withEdits } from '../sync/receive';
+import { asLocalDraft, carriesWork, withWriteTakenBack } from '../sync/receive';
 import { changePost } from './changePost';
 
-const idleWrite = (write) => ({ ...write, ...READY, patch: {}, intent: null });
-
-/** The record with its queued write taken back. A request that may still land leaves an empty write, to shut it out. */
-export async function withoutQueuedWrite(ctx, tx, record) {
-  const { write, base, journal } = record;
-  if (!base) {
-    if (journal.length) await queueSpareDraftCleanup(tx, record.accountId, record.uuid);
-    return asLocalDraft(record, ctx.newId());
-  }
-  const isUnsettled = journal.length > 0 || Boolean(base.footer?.includes(record.uuid));
-  return withEdits(
-    { ...record, write: isUnsettled ? idleWrite(write) : null },
-    mergePatches(write.patch, record.edits),
-  );
+async function withoutQueuedWrite(ctx, tx, record) {
+  if (record.base) return withWriteTakenBack(record);
+  if (record.journal.length) await queueSpareDraftCleanup(tx, record.accountId, record.uuid);
+  return asLocalDraft(record, ctx.newId());
 }
 
 /** Cancels a queued save or publish. Its text stays on the phone as unsent edits. */

@@ -1,7 +1,7 @@
 import { dequal } from 'dequal';
 import { useEffect, useState } from 'react';
 
-import { holdPost } from '../commands/openEditors';
+import { flushEditors, holdPost } from '../commands/openEditors';
 import { fetchLatest, newPost, readPost, takeWhatWasSetAside } from '../commands/openPost';
 import { createWorkingCopy } from '../commands/workingCopy';
 import { patchBetween } from '../content/patch';
@@ -17,12 +17,14 @@ function follow(ctx, { localId: askedId, accountId, type }, setOpened) {
   let copy = null;
   let edition = 0;
   let isClosed = false;
+  let wasTouched = false;
   // Held before it is read, so that no pull can slip a newer text in under the one that is shown.
   const release = holdPost(ctx, localId, { flush: async () => (copy ? copy.flush() : true) });
 
   function show(post) {
     if (isClosed) return;
     const isHere = post?.accountId === accountId && !post.isDeleted;
+    wasTouched ||= Boolean(copy?.getState().isTouched);
     copy = isHere ? createWorkingCopy(ctx, post) : null;
     edition += 1;
     setOpened(isHere ? { post, copy, edition } : { isMissing: true });
@@ -42,6 +44,7 @@ function follow(ctx, { localId: askedId, accountId, type }, setOpened) {
 
   async function load() {
     try {
+      if (!copy) await flushEditors(ctx, localId);
       const post = await readPost(ctx, { localId });
       if (!dequal(post?.fields, copy?.getState().fields) || !copy) show(post);
       return post;
@@ -68,6 +71,8 @@ function follow(ctx, { localId: askedId, accountId, type }, setOpened) {
     events.off('replaced', onReplaced);
     await copy?.flushNow();
     release();
+    // Another editor, lower in the stack, may be showing this post as it was.
+    if (wasTouched || copy?.getState().isTouched) events.emit('replaced', localId);
     await takeWhatWasSetAside(ctx, { localId }).catch(ctx.reportError);
   };
 }

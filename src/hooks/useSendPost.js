@@ -3,9 +3,17 @@ import { useRef } from 'react';
 
 import { countRecipients } from '../commands/newsletters';
 import { blankPostError, isBlank } from '../commands/postRules';
+import { sendPost } from '../commands/publish';
 import { countOf } from '../utils/text';
 import useAction, { runCommand } from './useAction';
 import useFeedback from './useFeedback';
+
+export function movedHashtagsRemark(names) {
+  const hashtags = names.map((name) => `#${name}`).join(' ');
+  return names.length > 1
+    ? `${hashtags} leave the end of the text and become tags.`
+    : `${hashtags} leaves the end of the text and becomes a tag.`;
+}
 
 /** The editor's taps that queue something. Each saves first, and closes the editor once the post is in the outbox. */
 export default function useSendPost({ accountId, localId }, copy) {
@@ -40,7 +48,13 @@ export default function useSendPost({ accountId, localId }, copy) {
     if (options.newsletter && !(await confirmMailing(options.newsletter))) return;
     const { ok, value } = await attempt(command, { localId, ...options }, { setError });
     if (!ok) return;
+    if (!value.queued && value.notice) {
+      toast({ message: `Not sent. ${value.notice}`, tone: 'warning' });
+      return;
+    }
     if (!value.queued) toast({ message: 'The site already has this version.', tone: 'info' });
+    // The publish sheet has said so already; Save draft and Update have no sheet.
+    if (command === sendPost && value.moved.length) toast({ message: movedHashtagsRemark(value.moved), tone: 'info' });
     if (navigation.isFocused()) navigation.goBack();
   }
 

@@ -1,4 +1,5 @@
 import { SiteError } from '../api/siteError';
+import { latestSiteVersion } from '../content/postRecord';
 import { accounts } from '../db/accounts';
 import { listOps, outbox } from '../db/outbox';
 import { loadRecord } from '../db/records';
@@ -25,7 +26,7 @@ async function runRound(ctx, account, op, report) {
   if (!record.base) return sendCreate(ctx, site, record);
   const done = await sendUpdate(ctx, site, record);
   if (done && carriesWork(record.write)) {
-    const { status, url } = done.base;
+    const { status, url } = latestSiteVersion(done);
     ctx.events.emit('sent', { accountId: account.id, localId: done.localId, status, url, intent: record.write.intent });
   }
   return undefined;

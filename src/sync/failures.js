@@ -4,6 +4,7 @@ import { LONGEST_RETRY_AFTER, RETRY_DELAYS } from '../constants/timing';
 import { holdAccount, outbox } from '../db/outbox';
 import { loadRecord, saveRecord } from '../db/records';
 import { UserError } from '../utils/errors';
+import { withWriteTakenBack } from './receive';
 
 export const retryDelay = (attempts) => RETRY_DELAYS[Math.min(attempts, RETRY_DELAYS.length) - 1];
 
@@ -15,7 +16,8 @@ async function stop(tx, op, reason) {
   const record = await loadRecord(tx, op.postLocalId);
   if (op.kind === 'delete') {
     return saveRecord(tx, record, {
-      ...record,
+      // The writer meant it to go, so a publish queued before must not go out now.
+      ...(record.write ? withWriteTakenBack(record) : record),
       removal: null,
       notice: `This post was not deleted. ${reason.lastError}`,
     });

@@ -12,15 +12,15 @@ const bareLinksIn = (lexical) =>
         .map((node) => node.url)
     : [];
 
-/** Fills in link cards that were added offline. Each gets one try, so a dead link never holds a post up. */
-export async function fillLinkCards({ db }, { account, client, triedLinks }, { localId, base, write }) {
+/** Fills in link cards that were added offline. A dead link gets one try, so it never holds a post up. */
+export async function fillLinkCards({ db }, { account, client, deadLinks }, { localId, base, write }) {
   const onSite = bareLinksIn(base?.lexical);
   const urls = [...new Set(bareLinksIn(write.patch.lexical))]
-    .filter((url) => !onSite.includes(url) && !triedLinks.has(`${localId} ${url}`))
+    .filter((url) => !onSite.includes(url) && !deadLinks.has(`${localId} ${url}`))
     .slice(0, MOST_LOOKUPS);
   if (!urls.length) return;
-  for (const url of urls) triedLinks.add(`${localId} ${url}`);
   const previews = new Map(await inParallel(urls, async (url) => [url, await readLinkPreview(client, url)]));
+  for (const url of urls) if (!previews.get(url)?.title) deadLinks.add(`${localId} ${url}`);
   const fill = (node) =>
     isBareBookmark(node) && previews.get(node.url) ? fillBookmark(node, previews.get(node.url), account.siteUrl) : node;
   const filled = (patch) => (patch?.lexical ? { ...patch, lexical: mapBlocks(patch.lexical, fill) } : patch);

@@ -9,7 +9,7 @@ export const lateScheduleError = () =>
 const toDraft = (site) => ({ values: { status: 'draft', ...(site.status === 'scheduled' && { publishedAt: null }) } });
 
 function isMailingAsAsked({ newsletter }, site) {
-  if (!newsletter || !site.newsletter) return !newsletter && !site.newsletter;
+  if (!newsletter || !site.newsletter) return !newsletter && !site.newsletter && !site.emailOnly;
   const { id, segment, emailOnly } = newsletter;
   return id === site.newsletter.id && segment === site.emailSegment && emailOnly === site.emailOnly;
 }
@@ -24,7 +24,8 @@ export function planStatus(intent, site, now) {
   if (intent.status === 'draft') return site.status === 'draft' ? null : { ...toDraft(site), isFinal: true };
   if (isLive(site.status) && !intent.viaDraft) return null;
 
-  const needsDraft = isLive(site.status) || (site.status === 'scheduled' && !isMailingAsAsked(intent, site));
+  const keepsMailing = site.status === 'scheduled' && (intent.keepsMailing || isMailingAsAsked(intent, site));
+  const needsDraft = site.status !== 'draft' && !keepsMailing;
   const isSchedule = intent.status === 'scheduled';
   if (isSchedule && !needsDraft && site.status === 'scheduled' && Date.parse(site.publishedAt) === intent.publishAt) {
     return null;
@@ -33,11 +34,14 @@ export function planStatus(intent, site, now) {
   // The post's own date is the site's clock, which still holds when the phone's is slow.
   if (isSchedule && intent.publishAt <= Math.max(now, Date.parse(site.updatedAt))) return { isLate: true };
 
+  const emailOnly = keepsMailing ? site.emailOnly : Boolean(intent.newsletter?.emailOnly);
+  // Ghost goes by the stored value too, so the post would end up neither on the site nor mailed.
+  if (site.emailOnly && !emailOnly) return { values: { emailOnly }, isFinal: false };
+
   const values = { status: intent.status };
   if (isSchedule) values.publishedAt = new Date(intent.publishAt).toISOString();
   // Otherwise Ghost would publish it under a date that has not come yet.
   else if (site.status === 'scheduled' || site.publishedAt > site.updatedAt) values.publishedAt = null;
-  const emailOnly = Boolean(intent.newsletter?.emailOnly);
   if (emailOnly !== site.emailOnly) values.emailOnly = emailOnly;
   return { values, newsletter: intent.newsletter, isFinal: true };
 }

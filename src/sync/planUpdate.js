@@ -31,7 +31,9 @@ const conversionOf = ({ updatedAt, lexical }) => ({
  */
 export function planUpdate(record, { siteTags, storedBody, siteUrl, now }) {
   const { base: site, write, uuid, journal } = record;
-  const changes = effectivePatch(site, write.patch, siteUrl);
+  // "Leave it to the site" means something only on a create; Ghost answers 500 to a null here.
+  const isLeftToSite = (value, name) => value === null && (name === 'visibility' || name === 'authors');
+  const changes = keepEntries(effectivePatch(site, write.patch, siteUrl), (value, name) => !isLeftToSite(value, name));
   if (changes.lexical && storedBody.mobiledoc) return conversionOf(site);
   const status = planStatus(write.intent, site, now);
   const slug = plannedSlug(record, queuedVersion(record));
@@ -49,7 +51,7 @@ export function planUpdate(record, { siteTags, storedBody, siteUrl, now }) {
   }
 
   // An unanswered update could still land. Any write that moves updated_at shuts it out, even one that changes nothing.
-  if (isEmpty(values) && !journal.length) {
+  if (isEmpty(values) && !journal.some(({ after }) => after === site.updatedAt)) {
     // Only now, so that the text is safe on the site and no earlier request is left open.
     if (status?.isLate) throw lateScheduleError();
     return null;

@@ -1,9 +1,10 @@
-import { effectivePatch, patchBetween } from '../content/patch';
+import { effectivePatch, mergePatches, patchBetween } from '../content/patch';
 import { BLANK_FIELDS, isLive } from '../content/postFields';
 import { currentVersion, latestSiteVersion, queuedVersion } from '../content/postRecord';
 import { READY } from '../db/outbox';
 import { isEmpty, keepEntries } from '../utils/collections';
 import { findClashes, sentStatusExplains } from './clashes';
+import { hasMarker } from './marker';
 import { slugSourceOf, writeBehindSlug } from './slug';
 
 // How a record (content/postRecord.js) takes in news from the site. All pure.
@@ -12,6 +13,7 @@ const GONE = { gone: true };
 
 export const NOTICES = {
   deletedOnSite: 'This post was deleted on the site. Your version is kept here as a draft.',
+  goneFromSite: 'This post was deleted on the site. If you edit it, it is kept here as a draft.',
   publishedBeforeCancel: 'This post had already reached the site when you cancelled, so it is published.',
   scheduledBeforeCancel: 'This post had already reached the site when you cancelled, so it is scheduled.',
   alreadyLive: 'This post was already published, so it was not scheduled.',
@@ -21,6 +23,9 @@ export const NOTICES = {
 /** A write with nothing in it only finishes off earlier requests, after a cancel. */
 export const carriesWork = (write) => Boolean(write) && (Boolean(write.intent) || !isEmpty(write.patch));
 
+/** Such a write can go ahead whatever has happened to the text on the site: taking a post down must never wait. */
+export const leavesTextAlone = ({ patch, intent }) => isEmpty(patch) && (!intent || intent.status === 'draft');
+
 const hasLocalWork = (record) => Boolean(record.edits) || carriesWork(record.write);
 
 /** Drops edits that change nothing. One stays while an unsettled request might still change the same field. */
@@ -28,6 +33,14 @@ export function withEdits(record, edits) {
   const unsettled = keepEntries(edits ?? {}, (_value, name) => record.journal.some(({ values }) => name in values));
   const kept = { ...effectivePatch(queuedVersion(record), edits ?? {}), ...unsettled };
   return { ...record, edits: isEmpty(kept) ? null : kept };
+}
+
+/** The queued write's text goes back to being edits. While a request may still land, an empty write stays to shut it out. */
+export function withWriteTakenBack(record) {
+  const { write, base, journal, uuid, edits } = record;
+  const isUnsettled = journal.length > 0 || hasMarker(base, uuid);
+  const idle = { ...write, ...READY, patch: {}, intent: null };
+  return withEdits({ ...record, write: isUnsettled ? idle : null }, mergePatches(write.patch, edits));
 }
 
 function rebasedWrite(write, site, slugWrite) {

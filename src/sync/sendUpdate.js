@@ -3,12 +3,21 @@ import { dequal } from 'dequal';
 import { updatePost } from '../api/services/postService';
 import { unsentPart } from '../content/patch';
 import { isLive } from '../content/postFields';
+import { latestSiteVersion } from '../content/postRecord';
 import { changeRecord } from '../db/records';
 import { sendRecorded, withEntry } from './journal';
 import { lateScheduleError } from './planStatus';
 import { planUpdate } from './planUpdate';
 import { prepareWrite } from './prepareWrite';
-import { carriesWork, NOTICES, rebase, reconsiderIncoming, surroundingsOf, withEdits } from './receive';
+import {
+  carriesWork,
+  leavesTextAlone,
+  NOTICES,
+  rebase,
+  reconsiderIncoming,
+  surroundingsOf,
+  withEdits,
+} from './receive';
 import { readLatest } from './refreshPost';
 
 function unmetNotice({ write: { intent }, base }) {
@@ -19,13 +28,17 @@ function unmetNotice({ write: { intent }, base }) {
   return intent.newsletter && !base.newsletter && !base.email ? NOTICES.notMailed : null;
 }
 
+const isHeldByClash = ({ incoming, write }) => Boolean(incoming) && !leavesTextAlone(write);
+
 const finished = (record) =>
   withEdits({ ...record, write: null, notice: unmetNotice(record) ?? record.notice }, record.edits);
 
 /** After a 200, only what that request carried counts as sent: a later tap stays queued. */
-function settled(record, reply, { patch, intent }, surroundings) {
+function settled(record, reply, { patch, intent, isBesideClash }, surroundings) {
   const { base, incoming } = record;
-  const rebased = reply.updatedAt < base.updatedAt ? record : rebase(record, reply);
+  // A reply that holds someone else's text, which clashed before the write, stays set aside.
+  const staysAside = isBesideClash && Boolean(incoming);
+  const rebased = staysAside || reply.updatedAt < base.updatedAt ? record : rebase(record, reply);
   const write = rebased.write && {
     ...rebased.write,
     patch: unsentPart(rebased.write.patch, patch),
@@ -34,9 +47,9 @@ function settled(record, reply, { patch, intent }, surroundings) {
   const isNewer = incoming?.gone || incoming?.updatedAt > reply.updatedAt;
   const next = {
     ...rebased,
-    journal: [],
+    journal: staysAside ? rebased.journal : [],
     write: carriesWork(write) ? write : null,
-    incoming: isNewer ? incoming : null,
+    incoming: isNewer ? incoming : staysAside ? reply : null,
   };
   return reconsiderIncoming(withEdits(next, next.edits), surroundings);
 }
@@ -58,8 +71,9 @@ export async function sendUpdate(ctx, site, queued) {
   const { version, storedBody, applyTo } = await readLatest(ctx, site, queued);
   const read = await changeRecord(ctx.db, localId, (stored) => {
     const record = applyTo(stored);
-    const clashes = record?.write && record.incoming;
-    return clashes ? { ...record, write: { ...record.write, state: 'conflict' } } : record;
+    return record?.write && isHeldByClash(record)
+      ? { ...record, write: { ...record.write, state: 'conflict' } }
+      : record;
   });
   if (!version || read?.write?.state !== 'waiting') return undefined;
 
@@ -71,9 +85,13 @@ export async function sendUpdate(ctx, site, queued) {
   let plan;
   let recorded;
   const planned = await changeRecord(ctx.db, localId, (record) => {
-    const isAsRead = record.base?.updatedAt === version.updatedAt && dequal(record.base.tags, version.tags);
-    if (!covers(record) || record.incoming || !isAsRead) return record;
-    plan = planUpdate(record, { siteTags, storedBody, siteUrl: site.account.siteUrl, now: ctx.clock.now() });
+    const base = latestSiteVersion(record);
+    const isAsRead = base?.updatedAt === version.updatedAt && dequal(base.tags, version.tags);
+    if (!covers(record) || isHeldByClash(record) || !isAsRead) return record;
+    plan = planUpdate(
+      { ...record, base },
+      { siteTags, storedBody, siteUrl: site.account.siteUrl, now: ctx.clock.now() },
+    );
     if (!plan) return finished(record);
     recorded = withEntry(record, plan.entry);
     return recorded.record;
@@ -91,7 +109,12 @@ export async function sendUpdate(ctx, site, queued) {
   site.noteSeen(reply);
   const done = await changeRecord(ctx.db, localId, (record) =>
     record.base?.id === reply.id
-      ? settled(record, reply, plan.delivers, surroundingsOf(ctx, site.account, localId))
+      ? settled(
+          record,
+          reply,
+          { ...plan.delivers, isBesideClash: Boolean(planned.incoming) },
+          surroundingsOf(ctx, site.account, localId),
+        )
       : record,
   );
   return done?.base && !done.write ? done : undefined;

@@ -42,7 +42,7 @@ export function createSites(ctx) {
     return {
       client,
       transport,
-      triedLinks: new Set(),
+      deadLinks: new Set(),
       noteSeen({ id, updatedAt }) {
         if (seen.get(id)?.updatedAt !== updatedAt) seen.set(id, { updatedAt, at: ctx.clock.elapsed() });
       },

@@ -1,6 +1,6 @@
 import { addImages } from '../../src/commands/images';
 import { readPost } from '../../src/commands/openPost';
-import { publishPost, sendPost } from '../../src/commands/publish';
+import { publishPost, schedulePost, sendPost } from '../../src/commands/publish';
 import { createDraft, saveEdits } from '../../src/commands/saveEdits';
 import { appendBlocks, assetSrc, bodyFrom, imageNode, paragraphsFrom, summarize } from '../../src/content';
 import { posts } from '../../src/db/posts';
@@ -25,8 +25,8 @@ describeOnSites('the sync engine', (getSite) => {
   afterEach(() => ctx.engine.stop());
 
   /** Taps, waits for the outbox, and gives the post as the phone has it from the site's last reply. */
-  async function send(command, localId) {
-    await command(ctx, { localId });
+  async function send(command, localId, args) {
+    await command(ctx, { localId, ...args });
     await ctx.engine.wake();
     const post = await readPost(ctx, { localId });
     expect([post.syncState, post.failure, ctx.reportedErrors]).toEqual(['clean', null, []]);
@@ -64,6 +64,28 @@ describeOnSites('the sync engine', (getSite) => {
     expect(await send(publishPost, localId)).toMatchObject({ slug: name, status: 'published' });
     await saveEdits(ctx, { localId, patch: { lexical: body('About us.') } });
     expect(await send(sendPost, localId)).toMatchObject({ text: 'About us.' });
+  });
+
+  test('keeps the newsletter of a post scheduled on the site, until the writer switches it off', async () => {
+    const { api } = getSite();
+    const inHours = (hours) => Math.ceil(Date.now() / 1000) * 1000 + hours * 3_600_000;
+    const draft = await api.make('posts', { title: name, lexical: body('Words.') });
+    const { item: newsletter } = await api.get('newsletters', { filter: 'status:active' });
+    const schedule = { status: 'scheduled', email_only: true, published_at: new Date(inHours(24)).toISOString() };
+    expect((await api.edit('posts', draft, schedule, { newsletter: newsletter.slug })).status).toBe(200);
+    ctx.billing.entitlement = PRO;
+    await connectAndPull(ctx, getSite());
+    const { localId } = await posts.find(ctx.db, { title: name });
+
+    const { isMailingUnknown } = await readPost(ctx, { localId });
+    await send(schedulePost, localId, { publishAt: inHours(48), keepsMailing: isMailingUnknown });
+    expect(await api.read('posts', draft)).toMatchObject({
+      status: 'scheduled',
+      email_only: true,
+      newsletter: { id: newsletter.id },
+    });
+    await send(publishPost, localId);
+    expect(await api.read('posts', draft)).toMatchObject({ status: 'published', email_only: false, email: null });
   });
 
   test('changes the tags, and then the body, of an old mobiledoc post', async () => {

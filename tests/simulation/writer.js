@@ -77,6 +77,7 @@ export function createWriter({ world, phone, accountId, newWord, newsletter }) {
     if (args?.newsletter) story.mayBeMailed = true;
     const withEdits = command !== unpublishPost;
     if (withEdits) story.untappedWords = [];
+    else story.expectedFields = null;
     if (await run(story, command, args)) {
       if (withEdits) story.savedVersions.push(post.fields);
       if (withEdits) story.expectedFields = post.fields;
@@ -138,6 +139,7 @@ export function createWriter({ world, phone, accountId, newWord, newsletter }) {
       if (post.syncState !== 'conflict') return;
       await close(story);
       Object.assign(story, { expectedFields: null, expectedStatus: null });
+      if (options.keepMine) story.untappedWords = [];
       if (!phone.life.isDead) await run(story, options.keepMine ? keepMine : takeSites);
     }),
     remove: onPost(async (story, _post, { undoAfterSteps }) => {

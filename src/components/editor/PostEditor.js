@@ -67,7 +67,7 @@ export default function PostEditor({ post, standing, copy, isNote }) {
     <>
       {standing.status === 'draft' ? (
         <>
-          <Button {...main} kind="ghost" label="Save draft" className="px-2" onPress={saveOrUpdate} />
+          <Button {...main} kind="ghost" label="Save draft" className="shrink px-2" onPress={saveOrUpdate} />
           <Button
             {...main}
             kind="accent"

@@ -4,22 +4,23 @@ import { useState } from 'react';
 import { useSelector } from 'react-redux';
 
 import { requireAccount } from '../../commands/gates';
+import { scheduleProblem } from '../../commands/postRules';
 import { publishPost, schedulePost } from '../../commands/publish';
 import { takeHashtags } from '../../content';
 import useAccount from '../../hooks/useAccount';
 import useAction from '../../hooks/useAction';
+import { movedHashtagsRemark } from '../../hooks/useSendPost';
 import { selectIsOffline } from '../../store/syncSlice';
 import { timeZoneAt } from '../../utils/dates';
 import { AppText, Button, DateTimeField, Notice, Sheet } from '../common';
 import NewsletterOptions from '../pro/NewsletterOptions';
 
-function remarksOn({ title, lexical }, sentLexical) {
+function remarksOn({ title, lexical }, sentLexical, keepsMailing) {
   const { moved } = takeHashtags(lexical, sentLexical);
-  const hashtags = moved.map((name) => `#${name}`).join(' ');
   return [
     !title.trim() && "It has no title. Your site's theme may show it as “(Untitled)”.",
-    moved.length === 1 && `${hashtags} leaves the end of the text and becomes a tag.`,
-    moved.length > 1 && `${hashtags} leave the end of the text and become tags.`,
+    moved.length > 0 && movedHashtagsRemark(moved),
+    keepsMailing && 'If it was scheduled on the site with a newsletter, that e-mail goes out with it.',
   ].filter(Boolean);
 }
 
@@ -27,15 +28,19 @@ export default function PublishSheet({ standing, fields, send, isBusy, onClose }
   const { account } = useAccount();
   const { attempt } = useAction();
   const isOffline = useSelector((state) => selectIsOffline(state, account));
-  const [newsletter, setNewsletter] = useState(standing.email ? null : standing.newsletter);
-  const [time, setTime] = useState(null);
+  const [chosen, setNewsletter] = useState(undefined);
+  const [time, setTime] = useState(() =>
+    standing.status === 'scheduled' && standing.publishAt > Date.now() ? new Date(standing.publishAt) : null,
+  );
   const [timeError, setTimeError] = useState(null);
+  const onPost = standing.email ? null : standing.newsletter;
+  const newsletter = chosen === undefined ? onPost : chosen;
+  const mailing = { newsletter, keepsMailing: chosen === undefined && standing.isMailingUnknown };
 
   async function chooseTime() {
     const { ok } = await attempt((ctx) => requireAccount(ctx, account.id, { pro: 'Scheduling' }));
-    if (!ok) return onClose();
-    const isAhead = standing.status === 'scheduled' && standing.publishAt > Date.now();
-    return setTime(isAhead ? new Date(standing.publishAt) : startOfHour(addHours(Date.now(), 2)));
+    if (ok) setTime(startOfHour(addHours(Date.now(), 2)));
+    else onClose();
   }
 
   function changeTime(next) {
@@ -43,12 +48,17 @@ export default function PublishSheet({ standing, fields, send, isBusy, onClose }
     setTimeError(null);
   }
 
-  const schedule = () =>
-    send(schedulePost, { publishAt: time.getTime(), newsletter }, (_field, { message }) => setTimeError(message));
+  function schedule() {
+    const publishAt = time.getTime();
+    // Checked here too, so that it comes before the question about the e-mail.
+    const problem = scheduleProblem(publishAt, Date.now());
+    setTimeError(problem);
+    if (!problem) send(schedulePost, { publishAt, ...mailing }, (_field, { message }) => setTimeError(message));
+  }
 
   return (
     <Sheet visible title={`Publish to ${account?.name ?? ''}`} onClose={onClose}>
-      {remarksOn(fields, standing.sentLexical).map((remark) => (
+      {remarksOn(fields, standing.sentLexical, mailing.keepsMailing).map((remark) => (
         <AppText key={remark} tone="muted">
           {remark}
         </AppText>
@@ -72,11 +82,11 @@ export default function PublishSheet({ standing, fields, send, isBusy, onClose }
             onChange={changeTime}
           />
           <Button label="Schedule" loading={isBusy} onPress={schedule} />
-          <Button kind="ghost" label="Not on a schedule" onPress={() => setTime(null)} />
+          <Button kind="ghost" label="Do not schedule" onPress={() => setTime(null)} />
         </>
       ) : (
         <>
-          <Button label="Publish now" loading={isBusy} onPress={() => send(publishPost, { newsletter })} />
+          <Button label="Publish now" loading={isBusy} onPress={() => send(publishPost, mailing)} />
           <Button kind="outlined" icon="calendar-outline" label="Schedule" onPress={chooseTime} />
         </>
       )}

@@ -26,12 +26,6 @@ export default function ShareHost() {
     return () => subscription.remove();
   }, []);
 
-  const isWaitingForSetup = Boolean(share) && !account;
-  useEffect(() => {
-    if (isWaitingForSetup)
-      toast({ message: 'What you shared is saved. Connect a blog to add it to a post.', tone: 'info' });
-  }, [isWaitingForSetup, toast]);
-
   // A switch of account rebuilds the screens, so the editor opens only after that.
   const readyToOpen = added?.accountId === account?.id ? added : null;
   useEffect(() => {

@@ -45,7 +45,7 @@ export default function OutboxEntry({ entry, sync, needsReconnect, now }) {
   const { tone, label, reason } = stateOf(entry, { isActive, needsReconnect, now });
   const isDelete = kind === 'delete';
   const canCancel = localId && (isDelete ? !intent.sent : intent || entry.hasChanges);
-  const open = (screen) => () => navigation.navigate(screen, { localId });
+  const open = (screen) => () => navigation.navigate(screen, { localId }, { pop: true });
 
   return (
     <Card className="gap-2">

@@ -4,6 +4,7 @@ import { useSelector } from 'react-redux';
 import { AppText, Screen } from '../../components/common';
 import ConnectForm from '../../components/setup/ConnectForm';
 import SetupIntro from '../../components/setup/SetupIntro';
+import WaitingShareNotice from '../../components/share/WaitingShareNotice';
 import { selectAccounts } from '../../store/sessionSlice';
 
 const WHERE_KEYS_LIVE = Platform.select({
@@ -27,6 +28,7 @@ export default function SetupScreen({ navigation, route }) {
   return (
     <Screen scheme="navy" scroll className="w-full max-w-md self-center px-6">
       <SetupIntro {...introFor(route, account)} onBack={route.name === 'Connect' ? navigation.goBack : undefined} />
+      {route.name === 'Setup' && <WaitingShareNotice />}
       <ConnectForm key={account?.id} account={account} />
       <AppText variant="caption" className="mt-auto text-center">
         No account and no tracking. {WHERE_KEYS_LIVE}

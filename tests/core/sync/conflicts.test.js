@@ -2,7 +2,7 @@ import { keepMine, readConflict, takeSites } from '../../../src/commands/conflic
 import { readHistory, readVersion } from '../../../src/commands/history';
 import { holdPost } from '../../../src/commands/openEditors';
 import { fetchLatest, takeWhatWasSetAside } from '../../../src/commands/openPost';
-import { schedulePost, sendPost } from '../../../src/commands/publish';
+import { publishPost, schedulePost, sendPost, unpublishPost } from '../../../src/commands/publish';
 import { discardChanges } from '../../../src/commands/saveEdits';
 import { MINUTE } from '../../../src/constants/timing';
 import { markDifferences } from '../../../src/content/textDiff';
@@ -160,4 +160,47 @@ test('differences are marked word by word, and long equal runs are cut', () => {
     ['…\nd', 'the [red] boat'],
     ['…\nd', 'the [blue] boat'],
   ]);
+});
+
+test('Keep mine sends the version that it showed, with what was typed since the conflict', async () => {
+  const { blog, localId } = await inConflict();
+  await blog.edit(localId, { lexical: body('Mine and theirs.') });
+  expect(textOf((await readConflict(blog.ctx, { localId })).mine)).toBe('Mine and theirs.');
+  await blog.tap(keepMine, localId);
+  expect(textOf(blog.onSite()[0])).toBe('Mine and theirs.');
+});
+
+test('Unpublish goes through beside a conflict, and touches neither text', async () => {
+  const { blog, localId } = await inConflict();
+  await blog.tap(unpublishPost, localId);
+  const post = await blog.post(localId);
+  expect([blog.onSite()[0].status, textOf(blog.onSite()[0]), post.status, textOf(post.fields)]).toEqual([
+    'draft',
+    'Theirs.',
+    'draft',
+    'Mine.',
+  ]);
+  await blog.tap(sendPost, localId);
+  expect((await readConflict(blog.ctx, { localId })).clashes).toEqual(['lexical']);
+});
+
+test('a change of status that the phone has already shown is no conflict', async () => {
+  const blog = await startBlog();
+  const localId = await blog.published('Low tide');
+  await blog.edit(localId, { title: 'Mine' });
+  await blog.editOnSite({ status: 'draft' });
+  await blog.pull();
+  await blog.tap(publishPost, localId);
+  expect(blog.onSite()).toMatchObject([{ title: 'Mine', status: 'published' }]);
+});
+
+test('publishing an open post that the site has deleted says so, and sends nothing', async () => {
+  const blog = await startBlog();
+  const localId = await blog.published('Low tide');
+  holdPost(blog.ctx, localId, { flush: async () => true });
+  blog.site.call('DELETE', `posts/${blog.onSite()[0].id}/`);
+  await fetchLatest(blog.ctx, { localId });
+  expect((await blog.post(localId)).notice).toBe(NOTICES.goneFromSite);
+  await blog.edit(localId, { title: 'Mine' });
+  expect(await sendPost(blog.ctx, { localId })).toMatchObject({ queued: false, notice: NOTICES.deletedOnSite });
 });

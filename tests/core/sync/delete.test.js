@@ -1,5 +1,5 @@
 import { deletePost, undoDelete } from '../../../src/commands/deletePost';
-import { publishPost } from '../../../src/commands/publish';
+import { publishPost, sendPost } from '../../../src/commands/publish';
 import { HOUR } from '../../../src/constants/timing';
 import { sqliteHandle } from '../../support/sqliteHandle';
 import { startBlog } from '../../support/blog';
@@ -72,4 +72,16 @@ test('Undo says when it is too late', async () => {
   await blog.tap(deletePost, localId);
   await blog.clock.advance(5000);
   await expect(undoDelete(blog.ctx, { localId })).rejects.toThrow('too late');
+});
+
+test('a refused delete does not let a publish queued before it go out', async () => {
+  const blog = await startBlog();
+  const localId = await blog.draft('Low tide');
+  await blog.tap(sendPost, localId);
+  blog.standIn.dropRequest();
+  await blog.tap(publishPost, localId);
+  blog.standIn.replyWith({ status: 403, body: { errors: [{ type: 'NoPermissionError' }] } }, { method: 'DELETE' });
+  await blog.tap(deletePost, localId);
+  await blog.clock.advance(HOUR);
+  expect([blog.onSite()[0].status, await blog.ops()]).toEqual(['draft', []]);
 });

@@ -1,5 +1,5 @@
 import { addImages, cleanUpImages } from '../../../src/commands/images';
-import { publishPost, sendPost } from '../../../src/commands/publish';
+import { publishPost, sendPost, unpublishPost } from '../../../src/commands/publish';
 import { appendBlocks, assetSrc, blocksOf, imageNode } from '../../../src/content';
 import { body, startBlog, textOf } from '../../support/blog';
 
@@ -65,4 +65,14 @@ test('the clean-up keeps photos in use and deletes the rest', async () => {
   await ctx.files.writeBytes(`${accountId}/stray.jpg`, jpeg(10));
   await cleanUpImages(ctx, { startedAt: blog.clock.now() + 1 });
   expect(await ctx.files.list()).toEqual([`${accountId}/${src.slice('asset:'.length)}.jpg`]);
+});
+
+test('an update that waits on a broken image does not hold up Unpublish', async () => {
+  const blog = await startBlog();
+  const localId = await blog.published('Pier');
+  await blog.edit(localId, { featureImage: assetSrc('00000000-0000-4000-8000-000000000000') });
+  await blog.tap(sendPost, localId);
+  expect((await blog.post(localId)).syncState).toBe('failed');
+  await blog.tap(unpublishPost, localId);
+  expect([blog.onSite()[0].status, (await blog.post(localId)).hasEdits]).toEqual(['draft', true]);
 });

@@ -1,3 +1,4 @@
+import { readHistory, readVersion } from '../../../src/commands/history';
 import { cancelQueued } from '../../../src/commands/outbox';
 import { publishPost, sendPost, unpublishPost } from '../../../src/commands/publish';
 import { bodyFrom, bookmarkNode, blocksOf } from '../../../src/content';
@@ -210,4 +211,31 @@ describe('cancelling a publish', () => {
     expect(blog.onSite()).toEqual([]);
     expect(await blog.post(localId)).toMatchObject({ status: 'draft', remoteId: null, fields: { title: 'Low tide' } });
   });
+});
+
+test('Update names a hashtag that leaves the text, and History keeps the text as typed', async () => {
+  const blog = await startBlog();
+  const localId = await blog.published('Fixes');
+  await blog.edit(localId, { lexical: body('Fixed in issue #42') });
+  expect(await sendPost(blog.ctx, { localId })).toMatchObject({ moved: ['42'] });
+  const [{ id }] = await readHistory(blog.ctx, { localId });
+  expect(textOf((await readVersion(blog.ctx, { versionId: id })).fields)).toBe('Fixed in issue #42');
+  await blog.ctx.engine.wake();
+});
+
+test('an audience left to the site is not sent in an update', async () => {
+  const blog = await startBlog();
+  const localId = await blog.published('Low tide');
+  await blog.edit(localId, { visibility: null });
+  await blog.tap(sendPost, localId);
+  expect([blog.writes(), (await blog.post(localId)).syncState]).toEqual([[], 'clean']);
+});
+
+test('a link card stays filled when the editor sends its bare copy again', async () => {
+  const url = 'https://tides.example/';
+  const blog = await startBlog({ seed: (site) => (site.state.links[url] = { title: 'Tide tables' }) });
+  const localId = await blog.published('Links', '', { lexical: bodyFrom([bookmarkNode(url)]) });
+  await blog.edit(localId, { lexical: bodyFrom([bookmarkNode(url), ...blocksOf(body('More.'))]) });
+  await blog.tap(sendPost, localId);
+  expect(blocksOf(blog.onSite()[0].lexical)[0].metadata.title).toBe('Tide tables');
 });
