@@ -26,7 +26,7 @@ export const carriesWork = (write) => Boolean(write) && (Boolean(write.intent) |
 /** Such a write can go ahead whatever has happened to the text on the site: taking a post down must never wait. */
 export const leavesTextAlone = ({ patch, intent }) => isEmpty(patch) && (!intent || intent.status === 'draft');
 
-const hasLocalWork = (record) => Boolean(record.edits) || carriesWork(record.write);
+const hasLocalWork = ({ edits, write }) => Boolean(edits) || Boolean(write && !leavesTextAlone(write));
 
 /** Drops edits that change nothing. One stays while an unsettled request might still change the same field. */
 export function withEdits(record, edits) {

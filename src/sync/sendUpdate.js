@@ -92,7 +92,7 @@ export async function sendUpdate(ctx, site, queued) {
       { ...record, base },
       { siteTags, storedBody, siteUrl: site.account.siteUrl, now: ctx.clock.now() },
     );
-    if (!plan) return finished(record);
+    if (!plan) return reconsiderIncoming(finished(record), surroundingsOf(ctx, site.account, localId));
     recorded = withEntry(record, plan.entry);
     return recorded.record;
   });

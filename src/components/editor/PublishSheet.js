@@ -11,6 +11,7 @@ import useAccount from '../../hooks/useAccount';
 import useAction from '../../hooks/useAction';
 import { movedHashtagsRemark } from '../../hooks/useSendPost';
 import { selectIsOffline } from '../../store/syncSlice';
+import { systemClock } from '../../utils/clock';
 import { timeZoneAt } from '../../utils/dates';
 import { AppText, Button, DateTimeField, Notice, Sheet } from '../common';
 import NewsletterOptions from '../pro/NewsletterOptions';
@@ -51,7 +52,7 @@ export default function PublishSheet({ standing, fields, send, isBusy, onClose }
   function schedule() {
     const publishAt = time.getTime();
     // Checked here too, so that it comes before the question about the e-mail.
-    const problem = scheduleProblem(publishAt, Date.now());
+    const problem = scheduleProblem(publishAt, systemClock.now());
     setTimeError(problem);
     if (!problem) send(schedulePost, { publishAt, ...mailing }, (_field, { message }) => setTimeError(message));
   }

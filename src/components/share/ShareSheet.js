@@ -13,6 +13,11 @@ import { dateAndTime } from '../../utils/dates';
 import { Button, ChoiceGroup, ListRow, Notice, Section, Sheet } from '../common';
 import SharePreview from './SharePreview';
 
+function nameAmong(accounts, { id, emoji, name, siteUrl }) {
+  const hasTwin = accounts.some((other) => other.id !== id && other.name === name);
+  return [emoji, hasTwin ? siteUrl.replace(/^https?:\/\//, '') : name].filter(Boolean).join(' ');
+}
+
 /** One waiting share. Closing it with `onLater` keeps it; `onAdded({ accountId, localId })` follows a choice. */
 export default function ShareSheet({ share: { id: shareId, payload }, onAdded, onLater }) {
   const accounts = useSelector(selectAccounts);
@@ -45,10 +50,7 @@ export default function ShareSheet({ share: { id: shareId, payload }, onAdded, o
       {isUsable && accounts.length > 1 ? (
         <ChoiceGroup
           label="Blog"
-          options={accounts.map(({ id, emoji, name }) => ({
-            value: id,
-            label: [emoji, name].filter(Boolean).join(' '),
-          }))}
+          options={accounts.map((account) => ({ value: account.id, label: nameAmong(accounts, account) }))}
           value={accountId}
           onChange={setAccountId}
         />

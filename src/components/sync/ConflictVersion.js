@@ -1,4 +1,4 @@
-import { Text } from 'react-native';
+import { Text, View } from 'react-native';
 
 import { AppText, Section } from '../common';
 
@@ -27,17 +27,20 @@ function Passages({ passages, side, variant }) {
 export default function ConflictVersion({ heading, side, title, body, details }) {
   return (
     <Section title={heading} padded>
-      <Passages
-        passages={title[side].filter((parts) => parts.some(({ text }) => text))}
-        side={side}
-        variant="subheading"
-      />
-      <Passages passages={body[side]} side={side} variant="body" />
-      {details.map(([label, value]) => (
-        <AppText key={label} variant="caption">
-          {label}: <Text className={MARKS[side]}>{value}</Text>
-        </AppText>
-      ))}
+      {/* Focusable, so that a keyboard can scroll a long comparison. */}
+      <View role="group" aria-label={heading} tabIndex={0} className="gap-4">
+        <Passages
+          passages={title[side].filter((parts) => parts.some(({ text }) => text))}
+          side={side}
+          variant="subheading"
+        />
+        <Passages passages={body[side]} side={side} variant="body" />
+        {details.map(([label, value]) => (
+          <AppText key={label} variant="caption">
+            {label}: <Text className={MARKS[side]}>{value}</Text>
+          </AppText>
+        ))}
+      </View>
     </Section>
   );
 }

@@ -204,3 +204,12 @@ test('publishing an open post that the site has deleted says so, and sends nothi
   await blog.edit(localId, { title: 'Mine' });
   expect(await sendPost(blog.ctx, { localId })).toMatchObject({ queued: false, notice: NOTICES.deletedOnSite });
 });
+
+test('Unpublish alone takes in a newer text from the site', async () => {
+  const blog = await startBlog();
+  const localId = await blog.published('Low tide');
+  await blog.editOnSite({ lexical: body('Theirs.'), status: 'draft' });
+  await blog.tap(unpublishPost, localId);
+  const post = await blog.post(localId);
+  expect([textOf(post.fields), post.syncState]).toEqual(['Theirs.', 'clean']);
+});
