@@ -83,6 +83,10 @@ export async function checkAndroidProject(project, check) {
     'android: a share is not repeated from Recents',
     sourceOf(project, 'MainActivity.kt').includes('LAUNCHED_FROM_HISTORY'),
   );
+  check(
+    'android: keeps a share that arrives while the app is being restored',
+    sourceOf(project, 'MainActivity.kt').includes('ExpoShareIntentSingleton.intent = intent'),
+  );
 }
 
 export function checkIosProject(project, check) {
