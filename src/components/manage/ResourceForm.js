@@ -2,8 +2,10 @@ import { Button, Notice, Screen } from '../common';
 import ResourceField from './ResourceField';
 import useResourceForm from './useResourceForm';
 
-/** The one form of Manage, drawn from a resource's description. */
-export default function ResourceForm({ source, form, header }) {
+const NOT_FRESH = 'The latest could not be fetched, so details and choices may be missing or out of date.';
+
+/** The one form of Manage, drawn from a resource's description. `onRetry` is given when its refresh failed. */
+export default function ResourceForm({ source, form, header, onRetry }) {
   const { control, fields, failure, hasFieldErrors, isBusy, save, apply } = useResourceForm(source, form);
   const readOnlyReason = source.readOnlyReason?.(form);
   const note = readOnlyReason || source.noteOf?.(form);
@@ -19,6 +21,7 @@ export default function ResourceForm({ source, form, header }) {
 
   return (
     <Screen scroll header={header} footer={footer}>
+      {onRetry ? <Notice tone="warning" message={NOT_FRESH} action={{ label: 'Try again', onPress: onRetry }} /> : null}
       {note ? <Notice message={note} /> : null}
       {fields.map((field) => (
         <ResourceField key={field.name} control={control} field={field} readOnly={readOnlyReason} />

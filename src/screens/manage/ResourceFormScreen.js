@@ -18,7 +18,8 @@ function FormLoader({ source, accountId, id, onBack }) {
   if (cached.data && cached.data !== form && (cached.data.item || !id)) setForm(cached.data);
 
   const header = <Header title={id ? `Edit ${noun}` : createLabel} onBack={onBack} />;
-  if (form) return <ResourceForm source={source} form={form} header={header} />;
+  if (form)
+    return <ResourceForm source={source} form={form} header={header} onRetry={refresh.error && refresh.reload} />;
 
   const error = cached.error ?? refresh.error;
   const isMissing = source.local && cached.data;
