@@ -6,6 +6,7 @@ import {
   expectAccessible,
   field,
   openApp,
+  postRow,
   postsWith,
   site,
   tap,
@@ -29,7 +30,7 @@ const expectPicture = (row) =>
 async function openDemo(options) {
   const page = await openApp(options);
   await tap(page, 'Explore demo');
-  await button(page, 'First boat').waitFor();
+  await postRow(page, 'First boat').waitFor();
   return page;
 }
 
@@ -80,7 +81,7 @@ test('Acceptance check 12: Demo isolation', async () => {
 
   await openTab(page, 'Settings');
   await tap(page, 'Explore demo');
-  await button(page, title).waitFor();
+  await postRow(page, title).waitFor();
 });
 
 test('a tour of the whole demo asks for nothing beyond the app’s own files', async () => {
@@ -92,7 +93,7 @@ test('a tour of the whole demo asks for nothing beyond the app’s own files', a
   await tap(page, 'OK');
 
   await field(page, 'Search').fill('small print');
-  await tap(page, 'Fares, times and the small print');
+  await postRow(page, 'Fares, times and the small print').click();
   await card(page, 'toggle').waitFor();
   await tap(page, 'Back');
   await field(page, 'Search').fill('');
@@ -116,7 +117,7 @@ test('a tour of the whole demo asks for nothing beyond the app’s own files', a
   await flip(page, 'Go offline');
   await expectOnDemoSite(page, '38 published');
 
-  await tap(page, 'First boat');
+  await postRow(page, 'First boat').click();
   await postBody(page).waitFor();
   await banner(page).click();
   await expectAccessible(page);

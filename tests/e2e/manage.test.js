@@ -8,6 +8,7 @@ import {
   expectAccessible,
   field,
   openApp,
+  postRow,
   postsWith,
   site,
   tap,
@@ -148,7 +149,7 @@ test('a page is written, edited and deleted through the editor and the outbox', 
   await field(page, 'Title').fill(title);
   await tap(page, 'Save draft');
   await eventually(async () => expect(await onSite('pages', title)).toHaveLength(1));
-  await tap(page, title);
+  await postRow(page, title).click();
   await field(page, 'Title').fill(retitled);
   await tap(page, 'Save draft');
   await eventually(async () => expect(await onSite('pages', retitled)).toHaveLength(1));

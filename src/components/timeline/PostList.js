@@ -14,7 +14,7 @@ import PostRow from './PostRow';
 import PullProgress from './PullProgress';
 
 const CONTENT = { paddingTop: 12, paddingBottom: 96 };
-const FILL = { flexGrow: 1 };
+const FILL = { flexGrow: 1, paddingBottom: CONTENT.paddingBottom };
 // Otherwise a new post would land above the top of the list, out of sight.
 const FOLLOW_THE_TOP = { disabled: true };
 

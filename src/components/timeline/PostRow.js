@@ -1,4 +1,4 @@
-import { memo, useId } from 'react';
+import { memo } from 'react';
 import { Pressable, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
@@ -11,8 +11,6 @@ import PostImage from './PostImage';
 import { badgeOf, chipOf, dateLineOf } from './postLabels';
 import SyncBadge from './SyncBadge';
 
-const plain = (pieces) => pieces?.map(({ text }) => text).join('');
-
 function iconOf({ thumbnail, type, title }) {
   if (thumbnail) return 'image-outline';
   if (type === 'page') return 'document-outline';
@@ -21,7 +19,6 @@ function iconOf({ thumbnail, type, title }) {
 
 /** The card, its menu and its badge are three buttons side by side. `onOpen(screen, post)` follows two of them. */
 function PostRow({ post, onOpen, onMenu }) {
-  const detailsId = useId();
   const isUploading = useSelector((state) => selectSync(state, post.accountId).activePostId === post.localId);
   const badge = badgeOf(post, isUploading);
   const quietBadge = badge?.screen ? null : badge;
@@ -29,24 +26,16 @@ function PostRow({ post, onOpen, onMenu }) {
   const label = labelOf(post);
   const status = chipOf(post);
   const facts = `${dateLineOf(post)} · ${countOf(post.wordCount, 'word')}`;
-  const spoken = [status.label, quietBadge?.label, facts, plain(match?.tag), plain(match?.passage)];
 
   return (
     <Card padded={false} testID="post-row" className="mx-4 mb-3">
-      <Pressable
-        role="button"
-        aria-label={label}
-        aria-describedby={detailsId}
-        accessibilityHint={spoken.filter(Boolean).join(', ')}
-        onPress={() => onOpen('Editor', post)}
-        className="flex-row gap-3 p-3 active:opacity-60"
-      >
+      <Pressable role="button" onPress={() => onOpen('Editor', post)} className="flex-row gap-3 p-3 active:opacity-60">
         <PostImage src={post.thumbnail} icon={iconOf(post)} className="h-[72px] w-[72px]" />
         <View className="flex-1 justify-center gap-1.5">
           <AppText variant="strong" numberOfLines={2} className="pr-7 font-body-bold">
             {match ? <MarkedText pieces={match.label} /> : label}
           </AppText>
-          <View id={detailsId} className="gap-1.5">
+          <View className="gap-1.5">
             {match?.passage ? (
               <AppText variant="caption" numberOfLines={2}>
                 <MarkedText pieces={match.passage} />

@@ -29,6 +29,10 @@ export const button = (page, name) => page.getByRole('button', { name, exact: tr
 
 export const tap = (page, name) => button(page, name).click();
 
+/** The button of the timeline row whose text has these words. */
+export const postRow = (page, words) =>
+  page.getByTestId('post-row').filter({ hasText: words, visible: true }).getByRole('button').first();
+
 export const field = (page, name) => page.getByLabel(name, { exact: true });
 
 /** Goes from Setup to the timeline. With `staff`, the staff token is entered too. */
