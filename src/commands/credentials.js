@@ -43,8 +43,8 @@ export async function proveCredential(ctx, adminUrl, field, credential, troubleF
   const client = createClient({ adminUrl, adminKey: credential, transport: ctx.transport, clock: ctx.clock });
   try {
     // The site's own details are public, so only a call that needs a key proves one.
-    await countPosts(client, 'post');
-    return { credential, user: await readStaffUser(client) };
+    const [, user] = await Promise.all([countPosts(client, 'post'), readStaffUser(client)]);
+    return { credential, user };
   } catch (error) {
     if (!(error instanceof SiteError)) throw error;
     throw error.kind === 'credential'

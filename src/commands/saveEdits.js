@@ -32,7 +32,7 @@ export async function edited(ctx, tx, record, patch) {
   return { ...withEdits(record, mergePatches(record.edits, stored)), localUpdatedAt: ctx.clock.now() };
 }
 
-export async function insertDraft(ctx, tx, { localId, accountId, type = 'post' }, patch) {
+async function insertDraft(ctx, tx, { localId, accountId, type = 'post' }, patch) {
   const blank = blankRecord({ localId, accountId, type, uuid: ctx.newId(), now: ctx.clock.now() });
   await requireWritablePost(ctx, blank, tx);
   await insertRecords(tx, [await edited(ctx, tx, blank, patch)]);

@@ -19,7 +19,7 @@ export const BLANK_FIELDS = {
   authors: null,
 };
 
-export const FIELD_NAMES = Object.keys(BLANK_FIELDS);
+const FIELD_NAMES = Object.keys(BLANK_FIELDS);
 
 /** Every field but the tags, which change by additions and removals. */
 export const VALUE_FIELDS = FIELD_NAMES.filter((name) => name !== 'tags');

@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 const KEY = 'settings';
 
-export const DEFAULT_SETTINGS = {
+const DEFAULT_SETTINGS = {
   activeAccountId: null,
   aiProvider: 'device',
   geminiKeyRef: null,

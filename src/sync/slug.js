@@ -12,14 +12,14 @@ const NOTE_SLUG_WORDS = 6;
 const NOTE_SLUG_LENGTH = Math.floor(MAX_SLUG / 4);
 
 /** Equal for two texts that Ghost would clean into the same slug. */
-export const slugKey = (text) =>
+const slugKey = (text) =>
   foldText(text)
     .replace(/['’]/g, '')
     .split(/[^\p{L}\p{N}_]+/u)
     .filter(Boolean)
     .join('-');
 
-export const isSlugOf = (slug, text) => [slug, slug.replace(/-\d+$/, '')].includes(slugKey(text));
+const isSlugOf = (slug, text) => [slug, slug.replace(/-\d+$/, '')].includes(slugKey(text));
 
 /** The title, else the first words, else the day. */
 export function automaticSlugText({ title, lexical }, createdAt) {

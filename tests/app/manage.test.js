@@ -29,7 +29,7 @@ afterAll(async () => {
 test("an offer's form outlasts a wrong amount and airplane mode, and makes one offer", async () => {
   await render(<App />);
   await press('Manage', 'tab');
-  await press('Offers');
+  await press(/Offers/);
   await press('New offer');
   await screen.findByRole('radio', { name: standIn.site.state.tiers[1].name, checked: true });
   await type('Name', 'Spring');

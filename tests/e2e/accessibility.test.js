@@ -1,6 +1,6 @@
 import axe from 'axe-core';
 
-import { button, eventually, field, openApp, tap } from '../support/e2e';
+import { button, eventually, field, openApp, postRow, tap } from '../support/e2e';
 import { card, postBody, selectWords } from '../support/e2e/editor';
 import { addImages } from '../support/e2e/images';
 
@@ -36,15 +36,9 @@ async function breaches() {
   const rules = {
     // faultyControls asks for more, and knows which controls have a twin.
     'target-size': { enabled: false },
-    // The two versions of a conflict scroll with no control among them. Chromium gives such a region the focus itself.
-    'scrollable-region-focusable': { enabled: !window.location.pathname.startsWith('/conflict') },
   };
   const { violations } = await window.axe.run({ runOnly, rules, iframes: false, resultTypes: ['violations'] });
-  // A card is named by its title and described by the rest of its text, which this rule takes for more of the label.
-  const isDescribedCard = (id, { html }) => id === 'label-content-name-mismatch' && html.includes('aria-describedby');
-  return violations.flatMap(({ id, nodes }) =>
-    nodes.filter((node) => !isDescribedCard(id, node)).map(({ html }) => `${id}: ${html}`),
-  );
+  return violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
 }
 
 // It retries, because a sheet or a toast may still be sliding in.
@@ -105,7 +99,7 @@ async function walkEditor(page) {
 }
 
 async function walkConflict(page) {
-  await tap(page, 'First boat');
+  await postRow(page, 'First boat').click();
   await postBody(page).waitFor();
   await row(page, 'Demo: nothing is sent').click();
   await visit(page, 'Edit a post on the site', 'Back to the post', 'Back to the post');
@@ -140,7 +134,7 @@ async function walkManage(page) {
     Templates: 'No sailings',
     Newsletters: 'Sailing notices',
   })) {
-    await tap(page, list);
+    await row(page, list).click();
     await see(page, entry);
     await check(page, list);
     await visit(page, entry, /^Save$/, 'Back');
@@ -178,7 +172,7 @@ test.each(['light', 'dark'])(
     await see(page, 'Enter the address of your site');
     await check(page, 'Setup');
     await tap(page, 'Explore demo');
-    await button(page, 'First boat').waitFor();
+    await postRow(page, 'First boat').waitFor();
     for (const walk of WALKS) await walk(page);
   },
   180_000,

@@ -150,7 +150,7 @@ test('a tour of the whole demo asks for nothing beyond the app’s own files', a
     Templates: 'No sailings',
     Newsletters: 'Sailing notices',
   })) {
-    await tap(page, list);
+    await tap(page, new RegExp(`^${list}`));
     await see(page, entry);
     await banner(page).waitFor();
     await tap(page, 'Back');

@@ -30,7 +30,7 @@ async function request(method, route, body) {
 
 const staff = {
   request,
-  get: (collection) => request('GET', `${collection}/?limit=100`),
+  get: (collection) => request('GET', `${collection}/?limit=100${collection === 'posts' ? '&order=id%20desc' : ''}`),
   make: (collection, item) => request('POST', `${collection}/`, { [collection]: [item] }),
 };
 
@@ -54,7 +54,7 @@ async function openAsPro(options) {
 async function openList(title, options) {
   const page = await openAsPro(options);
   await page.getByRole('tab', { name: 'Manage' }).click();
-  await tap(page, title);
+  await row(page, title).click();
   return page;
 }
 
@@ -253,6 +253,6 @@ test("one of the site's revisions is previewed and restored", async () => {
   await row(page, 'First version').click();
   await page.getByRole('dialog').getByText('Early words').waitFor();
   await tap(page, 'Restore');
-  await button(page, first).waitFor();
+  await postRow(page, first).waitFor();
   expect(await onSite('posts', second)).toHaveLength(1);
 });

@@ -23,7 +23,7 @@ const loadPreview = (assetId) => runCommand(imagePreview, { assetId });
 const renderAltAssist = (props) => <AltTextAssist {...props} />;
 
 /** One edition of an open post. `standing` follows the database; the text lives in `copy`. */
-export default function PostEditor({ post, standing, copy, isNote }) {
+export default function PostEditor({ post, standing, copy, isNote, onReady }) {
   const navigation = useNavigation();
   const { account, isLocked, isPro } = useAccount();
   const { fields, saveError } = useSyncExternalStore(copy.subscribe, copy.getState);
@@ -121,6 +121,7 @@ export default function PostEditor({ post, standing, copy, isNote }) {
             onSettings={() => openSheet('settings')}
           />
         }
+        onReady={onReady}
         onEdit={copy.noteBodyEdit}
         pickImages={pickPhotos}
         loadPreview={loadPreview}

@@ -7,6 +7,7 @@ import { labelOf } from '../../content/postFields';
 import usePostActions from '../../hooks/usePostActions';
 import usePostList from '../../hooks/usePostList';
 import { useFirstPull, useRefresh } from '../../hooks/usePull';
+import useAccount from '../../hooks/useAccount';
 import useTheme from '../../hooks/useTheme';
 import { ActionMenu, EmptyState, ErrorState, Fab, Skeleton } from '../common';
 import MatchCount from './MatchCount';
@@ -21,6 +22,9 @@ const FOLLOW_THE_TOP = { disabled: true };
 // A browser takes any scroll for a drag, including the jump to the top while a search is being typed.
 const DISMISS_KEYBOARD = Platform.OS === 'web' ? 'none' : 'on-drag';
 
+// About one row past the screen: every further one is drawn again at each key of a search.
+const DRAW_DISTANCE = 120;
+
 const keyOf = (post) => post.localId;
 
 /**
@@ -30,6 +34,7 @@ const keyOf = (post) => post.localId;
 export default function PostList({ accountId, type = 'post', search = '', filters = {}, sort, onClear }) {
   const navigation = useNavigation();
   const { colors } = useTheme();
+  const { isLocked } = useAccount();
   const view = { accountId, type, search: search.trim(), filters, sort };
   const { rows, hasMore, viewKey, error, isLoading, reload, loadMore } = usePostList(view);
   const firstPull = useFirstPull(accountId, type);
@@ -56,7 +61,10 @@ export default function PostList({ accountId, type = 'post', search = '', filter
   const menuPost = menuId && rows?.find((post) => post.localId === menuId);
   const create = {
     label: `New ${type}`,
-    onPress: () => navigation.navigate('Editor', type === 'page' ? { type } : {}),
+    onPress: () =>
+      isLocked
+        ? navigation.navigate('Upgrade', { reason: 'This blog is read-only without Pro.' })
+        : navigation.navigate('Editor', type === 'page' ? { type } : {}),
   };
   const refreshControl = (
     <RefreshControl refreshing={isPulledDown} onRefresh={pullDown} tintColor={colors.muted} colors={[colors.bar]} />
@@ -93,6 +101,7 @@ export default function PostList({ accountId, type = 'post', search = '', filter
           // A hidden list has no height in a browser, so it is always at its end.
           onEndReached={() => navigation.isFocused() && loadMore()}
           onEndReachedThreshold={1}
+          drawDistance={DRAW_DISTANCE}
           maintainVisibleContentPosition={FOLLOW_THE_TOP}
           ListHeaderComponent={
             isNarrowed ? <MatchCount view={view} listed={rows.length} hasMore={hasMore} isLoading={isLoading} /> : null

@@ -12,7 +12,9 @@ const NO_PARAMS = {};
 function OpenPost({ navigation, asked, accountId, onStored }) {
   const type = asked.type === 'page' ? 'page' : 'post';
   const { post, copy, edition, isMissing, error } = useOpenPost({ localId: asked.localId, accountId, type });
-  const { data: stored } = useRead(readStanding, post ? { localId: post.localId } : null, [
+  // The post as opened serves until the page is up, which a second read would delay.
+  const [isPageReady, setIsPageReady] = useState(false);
+  const { data: stored } = useRead(readStanding, isPageReady && post ? { localId: post.localId } : null, [
     'posts',
     'post_bodies',
     'outbox',
@@ -24,7 +26,16 @@ function OpenPost({ navigation, asked, accountId, onStored }) {
   }, [onStored, storedId]);
 
   if (post)
-    return <PostEditor key={edition} post={post} standing={stored ?? post} copy={copy} isNote={Boolean(asked.note)} />;
+    return (
+      <PostEditor
+        key={edition}
+        post={post}
+        standing={stored ?? post}
+        copy={copy}
+        isNote={Boolean(asked.note)}
+        onReady={() => setIsPageReady(true)}
+      />
+    );
   return (
     <Screen header={<Header onBack={navigation.goBack} />} className="bg-surface">
       {error ? <ErrorState title="The post could not be opened" message={error.message} /> : null}

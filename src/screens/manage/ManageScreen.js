@@ -1,4 +1,3 @@
-import { useId } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { KINDS } from '../../commands/manage/kinds';
@@ -12,13 +11,9 @@ const WHAT_PRO_MANAGES = 'Pages, tags, members, tiers, offers, authors, template
 const CARD_WIDTH = 136;
 
 function KindCard({ source: { title, icon, about }, onPress }) {
-  const aboutId = useId();
   const { fontScale } = useWindowDimensions();
   return (
     <Card
-      aria-label={title}
-      aria-describedby={aboutId}
-      accessibilityHint={about}
       className="grow basis-[40%] gap-1"
       style={{ minWidth: CARD_WIDTH * Math.min(fontScale, 2) }}
       onPress={onPress}
@@ -27,9 +22,7 @@ function KindCard({ source: { title, icon, about }, onPress }) {
         <Icon name={icon} tone="primary" />
       </View>
       <AppText variant="strong">{title}</AppText>
-      <AppText id={aboutId} variant="caption">
-        {about}
-      </AppText>
+      <AppText variant="caption">{about}</AppText>
     </Card>
   );
 }

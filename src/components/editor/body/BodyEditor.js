@@ -42,6 +42,7 @@ export default function BodyEditor({
   const { ask } = useFeedback();
   const [session] = useState(() => createPageSession(lexical, siteUrl));
   const [sheet, setSheet] = useState(null);
+  const [isPageReady, setIsPageReady] = useState(false);
   const insertions = useInsertions(session, { siteUrl, pickImages, loadPreview, fetchLink });
 
   useImperativeHandle(
@@ -69,6 +70,7 @@ export default function BodyEditor({
 
   usePageEvent(session, 'ready', () => {
     if (autoFocus && !readOnly) session.sendWithKeyboard('focusBody');
+    setIsPageReady(true);
     onReady?.();
   });
   usePageEvent(session, 'edited', () => onEdit?.());
@@ -86,6 +88,7 @@ export default function BodyEditor({
       {readOnly ? null : (
         <FormatRow
           session={session}
+          isPageReady={isPageReady}
           addingImages={insertions.addingImages}
           onImage={insertions.addImages}
           onLink={openLinkSheet}

@@ -14,9 +14,12 @@ const QUOTE_MARK = { fontFamily: fonts.bold, fontSize: 34, lineHeight: 44, paddi
 // In a browser, pressing a button would take the focus, and the caret with it, from the page.
 const keepCaret = (event) => event.preventDefault();
 
-export default function FormatRow({ session, addingImages, onImage, onLink, onLinkCard, onAiEdit }) {
+export default function FormatRow({ session, isPageReady, addingImages, onImage, onLink, onLinkCard, onAiEdit }) {
   const [active, setActive] = useState({});
   usePageEvent(session, 'formats', setActive);
+
+  // The buttons can do nothing until the page is up, and drawing them first would hold the text back.
+  if (!isPageReady) return <View className="h-[52px] bg-bar" />;
 
   const send = session.sendWithKeyboard;
   const toggle = (format) => ({ selected: Boolean(active[format]), onPress: () => send('format', format) });
