@@ -4,9 +4,8 @@ import { aiError } from '../ai/errors';
 
 const NAME = 'The on-device model';
 
-// Importing the package throws in a build without its native half, so look for that first.
-const appleModel = () =>
-  TurboModuleRegistry.get('NativeAppleLLM') && require('@react-native-ai/apple').AppleFoundationModels;
+// The native half of @react-native-ai/apple. Its JavaScript exports this same object, with a megabyte that is not needed.
+const appleModel = () => TurboModuleRegistry.get('NativeAppleLLM');
 
 export default {
   name: NAME,

@@ -1,15 +1,11 @@
-import { AppleFoundationModels } from '@react-native-ai/apple';
 import { Platform, TurboModuleRegistry } from 'react-native';
 
 import { suggest } from '../../src/ai';
 import deviceModel from '../../src/platform/deviceModel';
 
-jest.mock('@react-native-ai/apple', () => ({
-  AppleFoundationModels: { isAvailable: jest.fn(() => true), generateText: jest.fn() },
-}));
-
+const AppleFoundationModels = { isAvailable: jest.fn(() => true), generateText: jest.fn() };
 const EDIT = { text: 'Teh cat', edit: 'fix' };
-const linkNativeModule = () => jest.spyOn(TurboModuleRegistry, 'get').mockReturnValue({});
+const linkNativeModule = () => jest.spyOn(TurboModuleRegistry, 'get').mockReturnValue(AppleFoundationModels);
 
 afterEach(() => jest.restoreAllMocks());
 
