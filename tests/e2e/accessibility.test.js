@@ -96,6 +96,8 @@ async function walkEditor(page) {
   await page.getByRole('switch', { name: 'Send as newsletter', disabled: false }).click();
   await visit(page, 'Schedule', 'Time zone');
   await tap(page, 'Back');
+  // The new draft pushes the other rows down as it arrives.
+  await postRow(page, 'The tide was out').waitFor();
 }
 
 async function walkConflict(page) {

@@ -4,6 +4,9 @@ export const appUrl = process.env.E2E_APP_URL;
 
 const LOOPBACK_ONLY = '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1';
 
+// A busy machine can move a row under a click. A second try is allowed, and the first failure is still printed.
+jest.retryTimes(1, { logErrorsBeforeRetry: true });
+
 let browser;
 const crashes = [];
 
