@@ -16,8 +16,18 @@ const PAGES_AHEAD = 4;
 export async function pullArchive(ctx, { account, client }, state, total, report) {
   const { type, archiveBefore } = state;
   const where = { accountId: account.id, type };
-  const params = { order: 'id desc', ...(archiveBefore && { filter: `id:<${quoted(archiveBefore)}` }) };
-  const fetchPage = (page) => listPosts(client, type, { ...params, page });
+  let anchor = { page: 0, id: archiveBefore };
+  let done = archiveBefore ? await countOnSite(ctx.db, account.id, type) : 0;
+
+  /** A site takes longer the more rows it has to skip, so each page is counted from the furthest one that has arrived. */
+  async function fetchPage(page) {
+    const from = anchor;
+    const filter = from.id ? `id:<${quoted(from.id)}` : undefined;
+    const fetched = await listPosts(client, type, { order: 'id desc', filter, page: page - from.page });
+    if (fetched.items.length && page > anchor.page) anchor = { page, id: fetched.items.at(-1).id };
+    return fetched;
+  }
+
   const lowestIds = [];
   const stores = [];
   let unbroken = 0;
@@ -26,7 +36,8 @@ export async function pullArchive(ctx, { account, client }, state, total, report
     lowestIds[page - 1] = items.at(-1)?.id ?? null;
     while (lowestIds[unbroken]) unbroken += 1;
     if (unbroken) await pulls.update(tx, where, { archiveBefore: lowestIds[unbroken - 1] });
-    report({ done: Math.min(total, await countOnSite(tx, account.id, type)), total });
+    done = Math.min(total, done + items.length);
+    report({ done, total });
   }
 
   let storeFailure;

@@ -4,7 +4,7 @@ import { DAY, HOUR } from '../../../src/constants/timing';
 import { countOnSite } from '../../../src/db/posts';
 import { body, startBlog } from '../../support/blog';
 import { httpTransport } from '../../support/httpTransport';
-import { createTestContext } from '../../support/testContext';
+import { connectAndPull, createTestContext } from '../../support/testContext';
 
 const YEAR_AGO = Date.parse('2026-01-06T00:00:00Z');
 
@@ -31,16 +31,26 @@ test('a first pull shows the newest at once, reports progress, and resumes where
   const ctx = await createTestContext({ transport: httpTransport, clock });
   const progress = [];
   ctx.events.on('sync', ({ archive }) => archive && progress.push(archive));
-  standIn.dropRequest({ path: /page=[45]/, times: 2 });
+  standIn.dropRequest({ path: /order=id.*(page=4|filter=)/, times: Infinity });
   const accountId = await connectSite(ctx, { siteUrl: standIn.url, adminKey: standIn.adminKey });
   await expect(ctx.engine.pull(accountId)).rejects.toMatchObject({ kind: 'unreachable' });
   expect(progress[0]).toEqual({ done: 25, total: 450 });
   expect(await countOnSite(ctx.db, accountId, 'post')).toBe(300);
 
+  standIn.clearFaults();
   standIn.requests.length = 0;
   await clock.advance(5000);
   expect(await countOnSite(ctx.db, accountId, 'post')).toBe(450);
   expect(standIn.requests.filter(({ url }) => /order=id/.test(url))).toHaveLength(2);
+  ctx.engine.stop();
+});
+
+test('a long archive arrives whole, and no page makes the site skip more than three others', async () => {
+  const { standIn, clock } = await startBlog({ seed: archiveOf(1250) });
+  const ctx = await createTestContext({ transport: httpTransport, clock });
+  const accountId = await connectAndPull(ctx, { url: standIn.url, adminKey: standIn.adminKey });
+  const pages = standIn.requests.flatMap(({ url }) => /order=id.*page=(\d+)/.exec(url)?.[1] ?? []).map(Number);
+  expect([await countOnSite(ctx.db, accountId, 'post'), pages.length, Math.max(...pages)]).toEqual([1250, 13, 4]);
   ctx.engine.stop();
 });
 
