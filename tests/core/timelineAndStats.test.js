@@ -1,3 +1,4 @@
+import { saveEdits } from '../../src/commands/saveEdits';
 import { readStats } from '../../src/commands/stats';
 import { createListReader } from '../../src/commands/timeline';
 import { bodyFrom, paragraphsFrom } from '../../src/content';
@@ -12,7 +13,8 @@ async function blogWith(posts) {
   await ctx.engine.pull(accountId);
   const reader = createListReader();
   const list = async (view, pages) => (await reader(ctx, { view: { accountId, type: 'post', ...view }, pages })).rows;
-  return { list, stats: (range) => readStats(ctx, { accountId, range }) };
+  const edit = (localId, patch) => saveEdits(ctx, { localId, patch });
+  return { list, edit, stats: (range) => readStats(ctx, { accountId, range }) };
 }
 
 test.each(['updated', 'newest', 'oldest', 'longest', 'shortest'])(
@@ -55,4 +57,22 @@ test('statistics count live posts by local month, and a bar leads to exactly its
   expect((await stats(2026)).totals.posts).toBe(1);
   const december = await list({ filters: { status: 'live', period: all.months[10] } });
   expect(december.map((row) => row.title)).toEqual(['Post 0']);
+});
+
+test('the status, tag, image and unsynced filters combine, and the list follows a write', async () => {
+  const picture = { feature_image: 'https://pictures.example/a.jpg' };
+  const { list, edit } = await blogWith([
+    { tags: ['Travel'], ...picture },
+    { tags: ['Travel'] },
+    { tags: ['Travel'], status: 'draft', published_at: null, ...picture },
+    { tags: ['Travelling'], ...picture },
+  ]);
+  const titles = async (filters) => (await list({ filters })).map(({ title }) => title).sort();
+  expect(await titles({ tag: 'Travel', hasImage: true })).toEqual(['Post 0', 'Post 2']);
+  expect(await titles({ tag: 'Travel', hasImage: true, status: 'published' })).toEqual(['Post 0']);
+  expect(await titles({ unsynced: true })).toEqual([]);
+
+  const [draft] = await list({ filters: { status: 'draft' } });
+  await edit(draft.localId, { title: 'Renamed' });
+  expect([await titles({ status: 'draft' }), await titles({ unsynced: true })]).toEqual([['Renamed'], ['Renamed']]);
 });
