@@ -8,7 +8,9 @@ export default function IconButton({
   size,
   selected,
   disabled,
+  corners = 'rounded-full',
   className = '',
+  children,
   ...props
 }) {
   return (
@@ -18,10 +20,10 @@ export default function IconButton({
       aria-pressed={selected}
       accessibilityState={{ selected }}
       disabled={Boolean(disabled)}
-      className={`h-11 w-11 items-center justify-center rounded-full active:opacity-50 ${selected ? 'bg-accent' : 'bg-transparent'} ${disabled ? 'opacity-40' : ''} ${className}`}
+      className={`h-11 w-11 items-center justify-center ${corners} active:opacity-50 ${selected ? 'bg-accent' : 'bg-transparent'} ${disabled ? 'opacity-40' : ''} ${className}`}
       {...props}
     >
-      <Icon name={icon} size={size} tone={selected ? 'on-accent' : tone} />
+      {children ?? <Icon name={icon} size={size} tone={selected ? 'on-accent' : tone} />}
     </Pressable>
   );
 }
