@@ -62,7 +62,8 @@ test('each button of the row formats, shows that it is on, and takes the format 
 });
 
 test('a link is added, edited and removed, and an unsafe address is refused', async () => {
-  const page = await openBlank();
+  // With motion, each sheet opens while the one before is still sliding away.
+  const page = await openBlank({ reducedMotion: 'no-preference' });
   await page.keyboard.type('the tide tables');
   await selectWords(page, 'tide');
   await tap(page, 'Link');

@@ -1,12 +1,14 @@
+import { useReducedMotion } from 'react-native-reanimated';
 import useScreenInFront from '../../hooks/useScreenInFront';
 import Overlay from './Overlay';
 import SheetPanel, { SLIDE_MS } from './SheetPanel';
 
 // A sheet steps aside while another screen, such as Upgrade, covers its own, and returns with it.
 function OpenSheet(props) {
+  const exitMs = useReducedMotion() ? 0 : SLIDE_MS;
   if (!useScreenInFront()) return null;
   return (
-    <Overlay exitMs={SLIDE_MS}>
+    <Overlay exitMs={exitMs}>
       <SheetPanel {...props} />
     </Overlay>
   );

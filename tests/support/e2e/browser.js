@@ -16,6 +16,8 @@ export async function openApp({ colorScheme = 'light', width = 390, path = '/', 
   const context = await browser.newContext({
     viewport: { width, height: 844 },
     colorScheme,
+    // Otherwise a sheet that is sliding away still holds its text, and a quick test finds that.
+    reducedMotion: 'reduce',
     baseURL: appUrl,
     ...options,
   });
@@ -36,7 +38,8 @@ export const tap = (page, name) => button(page, name).click();
 export const postRow = (page, words) =>
   page.getByTestId('post-row').filter({ hasText: words, visible: true }).getByRole('button').first();
 
-export const field = (page, name) => page.getByLabel(name, { exact: true });
+/** A field that the writer can reach: not one on a covered screen or a closing sheet. */
+export const field = (page, name) => page.getByLabel(name, { exact: true }).and(page.locator(':not([inert] *)'));
 
 /** Goes from Setup to the timeline. With `staff`, the staff token is entered too. */
 export async function connect(page, site, { staff = false } = {}) {
