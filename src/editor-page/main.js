@@ -18,6 +18,8 @@ import { loadPage, takeSnapshot } from './snapshot';
 import { watchTyping } from './typing';
 import { unfoldGradually } from './unfold';
 
+const setup = JSON.parse(document.getElementById(SETUP_ID).textContent);
+
 function configure({ palette, dark, fontScale, readOnly }) {
   const { style } = document.documentElement;
   for (const [name, color] of Object.entries(palette)) style.setProperty(`--${name}`, color);
@@ -54,11 +56,28 @@ function watchPage() {
   }
 }
 
+// The page starts empty and hidden, often long before it is needed, and is given one post.
+function open(html) {
+  loadPage(html);
+  unfoldGradually();
+  startHistory(takeSnapshot());
+  showPlaceholder();
+  watchTyping();
+  watchClipboard(setup.pasteLimit);
+  watchCards();
+  watchPage();
+  root.style.visibility = '';
+  paintPreviews();
+  // After the text has been painted, since the app has more to draw once it knows.
+  requestAnimationFrame(() => setTimeout(() => tell('ready')));
+}
+
 const questions = { html: pageHtml, link: describeLink, passage: takePassage, replacePassage };
 
 const commands = {
   ask: ({ id, question, data }) => tell('answer', { id, answer: questions[question](data) }),
   configure,
+  open,
   focusBody: () => {
     focusBody();
     revealCaret();
@@ -76,17 +95,9 @@ const commands = {
   redo,
 };
 
-const setup = JSON.parse(document.getElementById(SETUP_ID).textContent);
+root.style.visibility = 'hidden';
 configure(setup.settings);
 describeEditable(setup.placeholder);
-loadPage(setup.html);
-unfoldGradually();
-startHistory(takeSnapshot());
-showPlaceholder();
-watchTyping();
-watchClipboard(setup.pasteLimit);
-watchCards();
-watchPage();
+document.fonts.forEach((face) => face.load());
 obey(commands);
-tell('ready');
-paintPreviews();
+tell('started');

@@ -1,5 +1,5 @@
 import { dequal } from 'dequal';
-import { useEffect, useState } from 'react';
+import { useLayoutEffect, useState } from 'react';
 
 import { flushEditors, holdPost } from '../commands/openEditors';
 import { fetchLatest, newPost, readPost, takeWhatWasSetAside } from '../commands/openPost';
@@ -26,8 +26,8 @@ function follow(ctx, { localId: askedId, accountId, type }, setOpened) {
     const isHere = post?.accountId === accountId && !post.isDeleted;
     wasTouched ||= Boolean(copy?.getState().isTouched);
     copy = isHere ? createWorkingCopy(ctx, post) : null;
-    edition += 1;
     setOpened(isHere ? { post, copy, edition } : { isMissing: true });
+    edition += 1;
   }
 
   async function pickUpNewer(post) {
@@ -80,14 +80,17 @@ function follow(ctx, { localId: askedId, accountId, type }, setOpened) {
 /**
  * Opens a stored post, or a new one when there is no `localId`: `{ post, copy, edition }`, `{ isMissing }` or `{ error }`.
  * `edition` changes whenever the text is replaced from outside the editor. Unmounting saves.
+ * Nothing is opened until `isWanted`.
  */
-export default function useOpenPost({ localId, accountId, type }) {
-  const [opened, setOpened] = useState({});
+export default function useOpenPost({ localId, accountId, type, isWanted }) {
+  const [opened, setOpened] = useState({ edition: 0 });
 
-  useEffect(() => {
+  // Not a passive effect, which would hold the read back until the empty screen had been painted.
+  useLayoutEffect(() => {
+    if (!isWanted) return undefined;
     const following = getRuntime().then((ctx) => follow(ctx, { localId, accountId, type }, setOpened));
     return () => void following.then((close) => close());
-  }, [localId, accountId, type]);
+  }, [localId, accountId, type, isWanted]);
 
   return opened;
 }

@@ -4,6 +4,7 @@ import useAccount from '../hooks/useAccount';
 import TimelineScreen from '../screens/timeline/TimelineScreen';
 import screenLayout from './screenLayout';
 import TabBar from './TabBar';
+import useSpareEditor from './useSpareEditor';
 
 const Tab = createBottomTabNavigator();
 
@@ -11,6 +12,7 @@ const tabBar = (props) => <TabBar {...props} />;
 
 export default function TabNavigator() {
   const { isStaff } = useAccount();
+  useSpareEditor();
   return (
     <Tab.Navigator tabBar={tabBar} screenLayout={screenLayout} screenOptions={{ headerShown: false }}>
       <Tab.Screen name="Timeline" component={TimelineScreen} />

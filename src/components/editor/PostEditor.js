@@ -4,8 +4,10 @@ import { useCallback, useMemo, useRef, useState, useSyncExternalStore } from 're
 import { imagePreview } from '../../commands/images';
 import { fetchLinkPreview } from '../../commands/openPost';
 import { sendPost } from '../../commands/publish';
+import { createWorkingCopy } from '../../commands/workingCopy';
 import { addedHashtags, summarize } from '../../content';
 import { applyTagChanges } from '../../content/patch';
+import { BLANK_FIELDS } from '../../content/postFields';
 import useAccount from '../../hooks/useAccount';
 import { runCommand } from '../../hooks/useAction';
 import useLeaveGuard from '../../hooks/useLeaveGuard';
@@ -22,8 +24,13 @@ import TitleField from './TitleField';
 const loadPreview = (assetId) => runCommand(imagePreview, { assetId });
 const renderAltAssist = (props) => <AltTextAssist {...props} />;
 
-/** One edition of an open post. `standing` follows the database; the text lives in `copy`. */
-export default function PostEditor({ post, standing, copy, isNote, onReady }) {
+// What the editor is drawn with until its post has been read.
+const NO_POST = { fields: BLANK_FIELDS, status: 'draft', sentLexical: BLANK_FIELDS.lexical };
+const NO_COPY = createWorkingCopy(null, NO_POST);
+
+/** One edition of an open post. `standing` follows the database; the text lives in `copy`. All three may come late. */
+export default function PostEditor({ post = NO_POST, standing = NO_POST, copy = NO_COPY, isNote, onReady }) {
+  const isOpen = post !== NO_POST;
   const navigation = useNavigation();
   const { account, isLocked, isPro } = useAccount();
   const { fields, saveError } = useSyncExternalStore(copy.subscribe, copy.getState);
@@ -87,7 +94,7 @@ export default function PostEditor({ post, standing, copy, isNote, onReady }) {
   );
 
   return (
-    <Screen header={<Header onBack={navigation.goBack} right={buttons} />}>
+    <Screen header={<Header onBack={navigation.goBack} right={isOpen ? buttons : null} />}>
       <EditorBanner
         standing={standing}
         saveError={saveError}
@@ -97,12 +104,12 @@ export default function PostEditor({ post, standing, copy, isNote, onReady }) {
       />
       <BodyEditor
         ref={attachBody}
-        lexical={post.fields.lexical}
+        lexical={isOpen ? post.fields.lexical : undefined}
         siteUrl={account?.siteUrl}
         readOnly={readOnly}
         autoFocus={Boolean(post.isNew)}
         header={
-          isNote && !fields.title ? null : (
+          !isOpen || (isNote && !fields.title) ? null : (
             <TitleField
               value={fields.title}
               readOnly={readOnly}
@@ -112,14 +119,16 @@ export default function PostEditor({ post, standing, copy, isNote, onReady }) {
           )
         }
         footer={
-          <TagRow
-            tags={tags}
-            cover={fields.featureImage}
-            wordCount={wordCount}
-            readOnly={readOnly}
-            onEditTags={() => openSheet('tags')}
-            onSettings={() => openSheet('settings')}
-          />
+          isOpen && (
+            <TagRow
+              tags={tags}
+              cover={fields.featureImage}
+              wordCount={wordCount}
+              readOnly={readOnly}
+              onEditTags={() => openSheet('tags')}
+              onSettings={() => openSheet('settings')}
+            />
+          )
         }
         onReady={onReady}
         onEdit={copy.noteBodyEdit}

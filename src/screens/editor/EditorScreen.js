@@ -6,12 +6,17 @@ import PostEditor from '../../components/editor/PostEditor';
 import useAccount from '../../hooks/useAccount';
 import useOpenPost from '../../hooks/useOpenPost';
 import useRead from '../../hooks/useRead';
+import useScreenInFront from '../../hooks/useScreenInFront';
 
 const NO_PARAMS = {};
 
 function OpenPost({ navigation, asked, accountId, onStored }) {
-  const type = asked.type === 'page' ? 'page' : 'post';
-  const { post, copy, edition, isMissing, error } = useOpenPost({ localId: asked.localId, accountId, type });
+  const { post, copy, edition, isMissing, error } = useOpenPost({
+    accountId,
+    localId: asked?.localId,
+    type: asked?.type === 'page' ? 'page' : 'post',
+    isWanted: Boolean(asked),
+  });
   // The post as opened serves until the page is up, which a second read would delay.
   const [isPageReady, setIsPageReady] = useState(false);
   const { data: stored } = useRead(readStanding, isPageReady && post ? { localId: post.localId } : null, [
@@ -25,14 +30,14 @@ function OpenPost({ navigation, asked, accountId, onStored }) {
     if (storedId) onStored(storedId);
   }, [onStored, storedId]);
 
-  if (post)
+  if (!error && !isMissing)
     return (
       <PostEditor
         key={edition}
         post={post}
         standing={stored ?? post}
         copy={copy}
-        isNote={Boolean(asked.note)}
+        isNote={Boolean(asked?.note)}
         onReady={() => setIsPageReady(true)}
       />
     );
@@ -51,13 +56,17 @@ function OpenPost({ navigation, asked, accountId, onStored }) {
 }
 
 /**
+ * The screen may be built ahead of time, and opens no post until it is first shown.
  * A new post's id goes into the route once it is stored, so that a reload comes back to it.
  * Any other change of route, as from a link, saves this post and opens that one.
  */
 export default function EditorScreen({ navigation, route: { params = NO_PARAMS } }) {
   const { account } = useAccount();
-  const [opening, setOpening] = useState({ count: 0, asked: params, params, storedId: null });
-  if (params !== opening.params) {
+  const isInFront = useScreenInFront();
+  const [opening, setOpening] = useState({ count: 0, asked: null, params: null, storedId: null });
+  if (!opening.asked) {
+    if (isInFront) setOpening({ ...opening, asked: params, params });
+  } else if (params !== opening.params) {
     const isSamePost = Boolean(params.localId) && [opening.storedId, opening.asked.localId].includes(params.localId);
     setOpening(
       isSamePost ? { ...opening, params } : { count: opening.count + 1, asked: params, params, storedId: null },

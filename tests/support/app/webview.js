@@ -13,7 +13,6 @@ const pages = [];
 function createPage(source) {
   const setup = JSON.parse(new RegExp(`id="${SETUP_ID}">(.*?)</script>`, 's').exec(source.html)[1]);
   const page = {
-    html: setup.html,
     settings: setup.settings,
     commands: [],
     tell: (name, data) =>
@@ -42,6 +41,10 @@ function createPage(source) {
   };
   const commands = {
     ask: ({ id, question, data }) => page.tell('answer', { id, answer: answers[question](data) }),
+    open(html) {
+      page.html = html;
+      page.tell('ready');
+    },
     configure: (settings) => (page.settings = settings),
     insert: (html) => page.change(page.html.replace(EMPTY_LINES, '') + html),
     replaceCard: swapCard,
@@ -66,7 +69,7 @@ export function WebView({ ref, ...props }) {
   useImperativeHandle(ref, () => ({ postMessage: page.receive, requestFocus() {} }), [page]);
   useEffect(() => {
     pages.push(page);
-    page.tell('ready');
+    page.tell('started');
     return () => pages.splice(pages.indexOf(page), 1);
   }, [page]);
   return <View accessible aria-label="Post body" />;
@@ -76,7 +79,10 @@ export default WebView;
 
 // The newest open page: `html`, `settings`, the `commands` it was sent and the WebView's `props`.
 // Set `frozen` to have it stop answering.
-export const editorPage = () => pages.at(-1);
+export const editorPage = () => pages.findLast((page) => page.html !== undefined);
+
+// The page of an editor that was built ahead of time, and has no post yet.
+export const sparePage = () => pages.find((page) => page.html === undefined);
 
 async function withPage(action) {
   await waitFor(() => expect(editorPage()).toBeDefined());

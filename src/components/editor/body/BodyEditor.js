@@ -1,4 +1,4 @@
-import { useImperativeHandle, useState } from 'react';
+import { useImperativeHandle, useLayoutEffect, useState } from 'react';
 import { View } from 'react-native';
 import useFeedback from '../../../hooks/useFeedback';
 import useTheme from '../../../hooks/useTheme';
@@ -20,7 +20,7 @@ const PAYWALL_QUESTION = {
 };
 
 // Fills the screen down to its bottom edge, and makes its own room for the keyboard and the home bar.
-// `lexical` is read once: remount, by key, to show another body.
+// The page loads while `lexical` is still undefined. It is then read once: remount, by key, to show another body.
 export default function BodyEditor({
   ref,
   lexical,
@@ -40,10 +40,14 @@ export default function BodyEditor({
 }) {
   const { colors } = useTheme();
   const { ask } = useFeedback();
-  const [session] = useState(() => createPageSession(lexical, siteUrl));
+  const [session] = useState(createPageSession);
   const [sheet, setSheet] = useState(null);
   const [isPageReady, setIsPageReady] = useState(false);
   const insertions = useInsertions(session, { siteUrl, pickImages, loadPreview, fetchLink });
+
+  useLayoutEffect(() => {
+    if (lexical !== undefined) session.open(lexical, siteUrl);
+  }, [lexical, session, siteUrl]);
 
   useImperativeHandle(
     ref,

@@ -14,12 +14,12 @@ export default function EditorPage({ session, readOnly }) {
     () => ({ palette: colors, dark, fontScale: scale, readOnly: Boolean(readOnly) }),
     [colors, dark, scale, readOnly],
   );
-  const openPage = (number) => ({ number, source: pageSource({ html: session.latestHtml(), settings }) });
+  const openPage = (number) => ({ number, source: pageSource(settings) });
   const [page, setPage] = useState(() => openPage(0));
 
   useEffect(() => session.send('configure', settings), [session, settings]);
 
-  // Left to itself, the WebView would come back with the text that the post was opened with.
+  // Android cannot use a WebView again once its process has gone.
   const reopen = () => {
     session.pageLost();
     setPage(openPage(page.number + 1));

@@ -5,13 +5,14 @@ import { CHANNEL } from '../../../editor-page/protocol';
 const ANSWER_TIMEOUT_MS = 3000;
 
 // One opened post: its document, the latest text that the page reported, and the messages to and from the page.
-// It outlives the page, which the system may kill at any time.
-export function createPageSession(lexical, siteUrl) {
-  const doc = openDocument(lexical, { siteUrl });
+// The page and the post may arrive in either order, and the system may kill the page at any time.
+export function createPageSession() {
   const events = mitt();
   const questions = new Map();
-  let latest = { html: doc.html, lexical };
+  let doc = null;
+  let latest = null;
   let editor = null;
+  let hasPage = false;
   let ready = false;
   let queued = [];
   let lastQuestion = 0;
@@ -49,10 +50,17 @@ export function createPageSession(lexical, siteUrl) {
     return latest.lexical;
   }
 
-  events.on('ready', () => {
+  function fillPage() {
+    if (!hasPage || !doc) return;
     ready = true;
+    send('open', latest.html);
     queued.forEach(([name, data]) => send(name, data));
     queued = [];
+  }
+
+  events.on('started', () => {
+    hasPage = true;
+    fillPage();
   });
   events.on('text', noteText);
   events.on('answer', ({ id, answer }) => {
@@ -62,12 +70,20 @@ export function createPageSession(lexical, siteUrl) {
   });
 
   return {
-    doc,
+    /** Takes the first post that it is given, and no other. */
+    open(lexical, siteUrl) {
+      if (doc) return;
+      doc = openDocument(lexical, { siteUrl });
+      latest = { html: doc.html, lexical };
+      fillPage();
+    },
+    get doc() {
+      return doc;
+    },
     events,
     send,
     ask,
     latestLexical,
-    latestHtml: () => latest.html,
     async getLexical() {
       noteText(await ask('html'));
       return latestLexical();
@@ -86,6 +102,7 @@ export function createPageSession(lexical, siteUrl) {
       if (type === CHANNEL) events.emit(name, data);
     },
     pageLost() {
+      hasPage = false;
       ready = false;
       abandonQuestions();
     },

@@ -18,13 +18,10 @@ const policy = (nonce) =>
     "form-action 'none'",
   ].join('; ');
 
-// pell's page with ours added. The post rides along as JSON, which saves a round trip before it shows.
-export function pageSource({ html, settings }) {
+// pell's page with ours added. It holds nothing of a post, which comes later in a message.
+export function pageSource(settings) {
   const nonce = randomUUID();
-  const setup = JSON.stringify({ html, settings, placeholder: PLACEHOLDER, pasteLimit: MAX_PASTE_LENGTH }).replace(
-    /</g,
-    '\\u003c',
-  );
+  const setup = JSON.stringify({ settings, placeholder: PLACEHOLDER, pasteLimit: MAX_PASTE_LENGTH });
   const head = `<head><meta charset="utf-8">
 <meta http-equiv="Content-Security-Policy" content="${policy(nonce)}"><meta name="referrer" content="no-referrer">`;
   const ours = `<script type="application/json" id="${SETUP_ID}">${setup}</script>

@@ -11,7 +11,7 @@ const pastedAddress = (text) => (/^https?:\/\/\S{1,2000}$/i.test(text.trim()) ? 
 export default function useInsertions(session, { siteUrl, pickImages, loadPreview, fetchLink }) {
   const { toast } = useFeedback();
   const [addingImages, setAddingImages] = useState(false);
-  const { doc, send } = session;
+  const { send } = session;
   const refuse = ({ message }) => toast({ message, tone: 'danger' });
 
   async function fillIn(node, bareHtml) {
@@ -19,18 +19,22 @@ export default function useInsertions(session, { siteUrl, pickImages, loadPrevie
     // A dead link stays a card that shows its address.
     const metadata = await fetchLink?.(node.url).catch(() => null);
     if (!metadata) return;
-    send('fillCard', { key: keyIn(bareHtml), bareHtml, html: doc.htmlOf([fillBookmark(node, metadata, siteUrl)]) });
+    send('fillCard', {
+      key: keyIn(bareHtml),
+      bareHtml,
+      html: session.doc.htmlOf([fillBookmark(node, metadata, siteUrl)]),
+    });
   }
 
   function addLinkCard(url) {
     const node = bookmarkNode(url);
-    const html = doc.htmlOf([node]);
+    const html = session.doc.htmlOf([node]);
     session.sendWithKeyboard('insert', html);
     fillIn(node, html);
   }
 
   function replaceCard(key, node) {
-    const html = doc.htmlOf([node]);
+    const html = session.doc.htmlOf([node]);
     send('replaceCard', { key, html });
     fillIn(node, html);
   }
@@ -40,7 +44,7 @@ export default function useInsertions(session, { siteUrl, pickImages, loadPrevie
     try {
       const photos = await pickImages();
       const nodes = photos.map(({ id, width, height }) => imageNode({ src: assetSrc(id), width, height }));
-      if (nodes.length > 0) send('insert', doc.htmlOf(nodes));
+      if (nodes.length > 0) send('insert', session.doc.htmlOf(nodes));
     } catch (error) {
       refuse(error);
     }
@@ -54,7 +58,7 @@ export default function useInsertions(session, { siteUrl, pickImages, loadPrevie
     if (hasFiles && !html && !text)
       return toast({ message: 'Use Add image to put a photo in the post.', tone: 'info' });
     try {
-      send('insert', (html && doc.importHtml(html)) || doc.importText(text));
+      send('insert', (html && session.doc.importHtml(html)) || session.doc.importText(text));
     } catch (error) {
       refuse(error);
     }
