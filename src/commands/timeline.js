@@ -6,8 +6,6 @@ import { searchWords, withMatches } from './timelineMatches';
 
 // A view is `{ accountId, type, search, sort, filters: { status, tag, hasImage, unsynced, period: { from, to } } }`.
 
-export const PAGE_SIZE = 20;
-
 const withWords = ({ search, ...view }) => ({ ...view, words: searchWords(search) });
 const stampOf = ({ localId, revision }) => `${localId}:${revision}`;
 
@@ -21,7 +19,7 @@ async function readRows(sql, entries, words) {
 }
 
 /**
- * The query behind one list: `(ctx, { view, pages })` gives `{ rows, hasMore }`. It remembers its last answer, so a
+ * The query behind one list: `(ctx, { view, limit })` gives `{ view, rows, hasMore }`. It remembers its last answer, so a
  * further page reads only that page, and a write reads only the rows that it changed; the rest keep their identity.
  * A call that another has overtaken while it waited its turn reads nothing.
  */
@@ -32,8 +30,8 @@ export function createListReader() {
   async function read(sql, view, limit) {
     const viewKey = JSON.stringify(view);
     const wordsKey = view.words.join(' ');
-    const writes = await writeCount(sql);
-    const kept = viewKey === last.viewKey && writes === last.writes ? last.entries.slice(0, limit) : [];
+    const isUnchanged = viewKey === last.viewKey && (await writeCount(sql)) === last.entries[0]?.writes;
+    const kept = isUnchanged ? last.entries.slice(0, limit) : [];
     const found = await listEntries(sql, view, { after: kept.at(-1), limit: limit - kept.length + 1 });
     const entries = [...kept, ...found].slice(0, limit);
 
@@ -41,13 +39,13 @@ export function createListReader() {
     const unknown = entries.filter((entry) => !known.has(stampOf(entry)));
     const fresh = await readRows(sql, unknown, view.words);
     const rows = new Map(entries.map((entry) => [stampOf(entry), fresh.get(entry.id) ?? known.get(stampOf(entry))]));
-    last = { viewKey, wordsKey, writes, entries, rows };
+    last = { viewKey, wordsKey, entries, rows };
     return { rows: [...rows.values()], hasMore: kept.length + found.length > limit };
   }
 
-  return (ctx, { view, pages = 1 }) => {
+  return (ctx, { view, limit }) => {
     const call = ++calls;
-    return ctx.db.read((sql) => (call === calls ? read(sql, withWords(view), pages * PAGE_SIZE) : null));
+    return ctx.db.read(async (sql) => (call === calls ? { view, ...(await read(sql, withWords(view), limit)) } : null));
   };
 }
 

@@ -34,7 +34,10 @@ function conditionsOf({ accountId, type, filters = {}, words = [] }) {
 const whereOf = (conditions) => conditions.map(([clause]) => clause).join(' AND ');
 const paramsOf = (conditions) => conditions.flatMap(([, ...params]) => params);
 
-/** Which posts a view lists, in order, as `{ id, localId, revision, position }`. `after` is the last of an earlier page. */
+/**
+ * Which posts a view lists, in order, as `{ id, localId, revision, position, writes }`, where `writes` is the
+ * `writeCount` of the moment. `after` is the last of an earlier page.
+ */
 export function listEntries(sql, view, { after, limit }) {
   const { key, descending } = ORDERS[view.sort ?? 'updated'];
   const [beyond, direction] = descending ? ['<', 'DESC'] : ['>', 'ASC'];
@@ -44,7 +47,8 @@ export function listEntries(sql, view, { after, limit }) {
     conditions.unshift([clause, after.position, after.position, after.id]);
   }
   return sql.all(
-    `SELECT id, localId, revision, ${key} AS position FROM posts LEFT JOIN post_changes USING (id)
+    `SELECT id, localId, revision, ${key} AS position, total_changes() AS writes
+     FROM posts LEFT JOIN post_changes USING (id)
      WHERE ${whereOf(conditions)} ORDER BY ${key} ${direction}, id ${direction} LIMIT ?`,
     [...paramsOf(conditions), limit],
   );

@@ -1,18 +1,25 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 
-import { createListReader, PAGE_SIZE } from '../commands/timeline';
+import { createListReader } from '../commands/timeline';
 import useRead from './useRead';
 
-/** The rows of a view, a page at a time. While a new view loads, the rows of the one before stay. */
+// A screenful first, since each key of a search waits for it.
+const FIRST_PAGE = 8;
+const LATER_PAGE = 30;
+
+/** The rows of a view, a page at a time. While a new view loads, `list` stays the `{ view, rows, hasMore }` of the last. */
 export default function usePostList(view) {
   const viewKey = JSON.stringify(view);
   const [reader] = useState(createListReader);
-  const [wanted, setWanted] = useState({ viewKey, pages: 1 });
-  if (wanted.viewKey !== viewKey) setWanted({ viewKey, pages: 1 });
-  const pages = wanted.viewKey === viewKey ? wanted.pages : 1;
-  const { data, previous, error, isLoading, reload } = useRead(reader, { view, pages }, ['posts']);
+  const [extended, setExtended] = useState(null);
+  if (extended && extended.viewKey !== viewKey) setExtended(null);
+  const limit = extended?.viewKey === viewKey ? extended.limit : FIRST_PAGE;
+  const { data, previous, error, isLoading, reload } = useRead(reader, { view, limit }, ['posts']);
 
-  const loadMore = () => data?.hasMore && setWanted({ viewKey, pages: data.rows.length / PAGE_SIZE + 1 });
+  const extend = useCallback(
+    (list) => list.hasMore && setExtended({ viewKey: JSON.stringify(list.view), limit: list.rows.length + LATER_PAGE }),
+    [],
+  );
 
-  return { ...(data ?? previous), viewKey, error, isLoading, reload, loadMore };
+  return { list: data ?? previous, error, isLoading, reload, extend };
 }

@@ -1,8 +1,6 @@
-import { openDatabaseAsync } from 'expo-sqlite';
-
 import { UserError } from '../utils/errors';
+import { FILE_NAME, openSqliteFile } from './sqliteFile';
 
-const NAME = 'blog-editor.db';
 // Long enough for the page before a reload to let go.
 const LOCK_WAIT = 3000;
 
@@ -10,11 +8,11 @@ const LOCK_WAIT = 3000;
 const claimDatabase = () =>
   new Promise((resolve, reject) => {
     navigator.locks
-      .request(NAME, { signal: AbortSignal.timeout(LOCK_WAIT) }, () => new Promise(() => resolve()))
+      .request(FILE_NAME, { signal: AbortSignal.timeout(LOCK_WAIT) }, () => new Promise(() => resolve()))
       .catch(() => reject(new UserError('The app is already open in another tab. Close that tab, then try again.')));
   });
 
 export default async function openSqlite() {
   await claimDatabase();
-  return openDatabaseAsync(NAME);
+  return openSqliteFile();
 }

@@ -12,7 +12,8 @@ async function blogWith(posts) {
   }
   await ctx.engine.pull(accountId);
   const reader = createListReader();
-  const list = async (view, pages) => (await reader(ctx, { view: { accountId, type: 'post', ...view }, pages })).rows;
+  const list = async (view, pages = 1) =>
+    (await reader(ctx, { view: { accountId, type: 'post', ...view }, limit: pages * 20 })).rows;
   const edit = (localId, patch) => saveEdits(ctx, { localId, patch });
   return { list, edit, stats: (range) => readStats(ctx, { accountId, range }) };
 }

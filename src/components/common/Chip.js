@@ -1,9 +1,10 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import AppText from './AppText';
 import Icon from './Icon';
 import { TONES } from './tones';
 
-export default function Chip({ label, tone = 'neutral', icon, className = '' }) {
+function Chip({ label, tone = 'neutral', icon, className = '' }) {
   const { fill, text } = TONES[tone];
   return (
     <View className={`max-w-full flex-row items-center gap-1 self-start rounded-md px-2 py-0.5 ${fill} ${className}`}>
@@ -14,3 +15,6 @@ export default function Chip({ label, tone = 'neutral', icon, className = '' }) 
     </View>
   );
 }
+
+// A recycled row mostly keeps its chip.
+export default memo(Chip);

@@ -1,4 +1,5 @@
 import { Image } from 'expo-image';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { imageUri } from '../../commands/images';
@@ -8,7 +9,7 @@ import useWebImage from '../../hooks/useWebImage';
 import { Icon } from '../common';
 
 /** A post's picture, from the phone or the web, over an icon that shows when there is none. Sized by `className`. */
-export default function PostImage({ src, icon = 'image-outline', className = '' }) {
+function PostImage({ src, icon = 'image-outline', className = '' }) {
   const assetId = assetIdOf(src);
   const { data: localUri } = useRead(imageUri, assetId ? { assetId } : null);
   const uri = useWebImage(src) ?? localUri;
@@ -28,3 +29,5 @@ export default function PostImage({ src, icon = 'image-outline', className = '' 
     </View>
   );
 }
+
+export default memo(PostImage);

@@ -35,23 +35,21 @@ function PostRow({ post, onOpen, onMenu }) {
           <AppText variant="strong" numberOfLines={2} className="pr-7 font-body-bold">
             {match ? <MarkedText pieces={match.label} /> : label}
           </AppText>
-          <View className="gap-1.5">
-            {match?.passage ? (
-              <AppText variant="caption" numberOfLines={2}>
-                <MarkedText pieces={match.passage} />
-              </AppText>
-            ) : null}
-            {match?.tag ? (
-              <AppText variant="caption" numberOfLines={1}>
-                Tagged <MarkedText pieces={match.tag} />
-              </AppText>
-            ) : null}
-            <View className="flex-row flex-wrap gap-1.5">
-              <Chip {...status} />
-              {quietBadge ? <Chip label={quietBadge.label} tone={quietBadge.tone} /> : null}
-            </View>
-            <AppText variant="caption">{facts}</AppText>
+          {match?.passage ? (
+            <AppText variant="caption" numberOfLines={2}>
+              <MarkedText pieces={match.passage} />
+            </AppText>
+          ) : null}
+          {match?.tag ? (
+            <AppText variant="caption" numberOfLines={1}>
+              Tagged <MarkedText pieces={match.tag} />
+            </AppText>
+          ) : null}
+          <View className="flex-row flex-wrap gap-1.5">
+            <Chip {...status} />
+            {quietBadge ? <Chip label={quietBadge.label} tone={quietBadge.tone} /> : null}
           </View>
+          <AppText variant="caption">{facts}</AppText>
         </View>
       </Pressable>
       <IconButton

@@ -21,6 +21,8 @@ export const SORTS = {
   shortest: 'Fewest words',
 };
 
+export const isNarrowed = ({ search, filters }) => Boolean(search) || Object.values(filters).some(Boolean);
+
 /** What a row says about sending, or null when the site has it all. Only queued work has a `screen` to lead to. */
 export function badgeOf({ syncState, queued, siteStatus }, isUploading) {
   if (syncState === 'clean') return null;

@@ -1,37 +1,35 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { Keyboard, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { ActionMenu, AppText, Header, IconButton, Screen, SearchField } from '../../components/common';
+import { ActionMenu, AppText, Header, IconButton, Screen } from '../../components/common';
 import SyncBanner from '../../components/sync/SyncBanner';
 import ActiveFilters from '../../components/timeline/ActiveFilters';
 import FilterSheet from '../../components/timeline/FilterSheet';
 import { SORTS } from '../../components/timeline/postLabels';
 import PostList from '../../components/timeline/PostList';
 import RefreshButton from '../../components/timeline/RefreshButton';
+import TimelineSearch from '../../components/timeline/TimelineSearch';
 import useAccount from '../../hooks/useAccount';
 import { accountShown, selectView, viewChanged } from '../../store/timelineSlice';
 
-const LONGEST_SEARCH = 500;
+// The screen itself does not follow the search, so that a key redraws only the field and the list.
+function SearchedPosts(props) {
+  const search = useSelector((state) => selectView(state, props.accountId).search);
+  return <PostList {...props} search={search} />;
+}
 
-export default function TimelineScreen({ navigation, route }) {
+export default function TimelineScreen({ navigation }) {
   const dispatch = useDispatch();
   const { account, isStaff } = useAccount();
   const accountId = account?.id;
-  const { search, filters, sort } = useSelector((state) => selectView(state, accountId));
+  const filters = useSelector((state) => selectView(state, accountId).filters);
+  const sort = useSelector((state) => selectView(state, accountId).sort);
   const [sheet, setSheet] = useState(null);
-  const searchField = useRef(null);
-  const wantsSearch = route.params?.search === '1';
 
   useEffect(() => {
     dispatch(accountShown(accountId));
   }, [accountId, dispatch]);
-
-  useEffect(() => {
-    if (!wantsSearch) return;
-    searchField.current?.focus();
-    navigation.setParams({ search: undefined });
-  }, [navigation, wantsSearch]);
 
   if (!account) return null;
 
@@ -62,13 +60,7 @@ export default function TimelineScreen({ navigation, route }) {
       }
     >
       <View className="-mr-2 flex-row items-center gap-1">
-        <SearchField
-          ref={searchField}
-          value={search}
-          maxLength={LONGEST_SEARCH}
-          onChangeText={(text) => change({ search: text })}
-          className="mr-1 flex-1"
-        />
+        <TimelineSearch accountId={accountId} />
         <IconButton
           icon="options-outline"
           label="Filter"
@@ -84,10 +76,9 @@ export default function TimelineScreen({ navigation, route }) {
   return (
     <Screen header={header}>
       <SyncBanner />
-      <PostList
+      <SearchedPosts
         key={accountId}
         accountId={accountId}
-        search={search}
         filters={filters}
         sort={sort}
         onClear={() => change({ search: '', filters: {} })}
