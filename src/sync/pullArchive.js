@@ -8,6 +8,8 @@ import { storePulled } from './storePulled';
 
 // Fetching runs ahead of storing by this many pages at most, which bounds memory.
 const PAGES_AHEAD = 4;
+// Ghost answers together the requests that reach it together, and would then sit idle for a round trip.
+const REQUEST_GAP_MS = 150;
 
 /**
  * Fetches the archive from the highest id down, several pages at once, storing each while others are on their way.
@@ -40,8 +42,16 @@ export async function pullArchive(ctx, { account, client }, state, total, report
     report({ done, total });
   }
 
+  let nextStart = Promise.resolve();
+  function awaitTurn() {
+    const start = nextStart;
+    nextStart = start.then(() => ctx.clock.sleep(REQUEST_GAP_MS));
+    return start;
+  }
+
   let storeFailure;
   async function take(page) {
+    await awaitTurn();
     const { items, pages } = await fetchPage(page);
     await stores.at(-PAGES_AHEAD);
     if (storeFailure) throw storeFailure;
