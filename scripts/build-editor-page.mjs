@@ -1,10 +1,8 @@
 // Bundles the editor page's script, stylesheet and typeface into src/editor-page/bundle.js, as strings.
-import { readFile, rename, writeFile } from 'node:fs/promises';
-import { fileURLToPath } from 'node:url';
+import { readFile } from 'node:fs/promises';
 import { build } from 'esbuild';
 import subsetFont from 'subset-font';
-
-const inProject = (path) => fileURLToPath(new URL(`../${path}`, import.meta.url));
+import { inProject, writeGenerated } from './lib/project.mjs';
 
 const FACES = [
   { name: '400Regular', weight: 400, style: 'normal' },
@@ -42,14 +40,10 @@ async function bundle(entry) {
 }
 
 const [script, css, ...fonts] = await Promise.all([bundle('main.js'), bundle('page.css'), ...FACES.map(fontFace)]);
-const output = inProject('src/editor-page/bundle.js');
-const draft = `${output}.${process.pid}`;
-await writeFile(
-  draft,
+writeGenerated(
+  'src/editor-page/bundle.js',
   `// Made by scripts/build-editor-page.mjs.
 export const PAGE_SCRIPT = ${JSON.stringify(script)};
 export const PAGE_STYLES = ${JSON.stringify(fonts.join('') + css)};
 `,
 );
-// Renamed into place, so that a running bundler never reads half a file.
-await rename(draft, output);

@@ -1,10 +1,8 @@
-// The first step of every npm command: installs what is missing and bundles the editor's page.
+// The first step of every npm command: installs what is missing, bundles the editor's page and cuts the fonts.
 // With --sqlite it also builds better-sqlite3, which only the tests and the bench need.
 import { spawnSync } from 'node:child_process';
 import { existsSync } from 'node:fs';
 import { inProject, readJson, ROOT, runNode, runNpm } from './lib/project.mjs';
-
-const EDITOR_PAGE_BUILD = 'scripts/build-editor-page.mjs';
 
 function checkNodeVersion() {
   const [major, minor] = process.versions.node.split('.').map(Number);
@@ -48,4 +46,5 @@ function buildSqlite() {
 checkNodeVersion();
 installPackages();
 if (process.argv.includes('--sqlite')) buildSqlite();
-if (existsSync(inProject(EDITOR_PAGE_BUILD))) runNode(EDITOR_PAGE_BUILD);
+runNode('scripts/build-editor-page.mjs');
+runNode('scripts/build-fonts.mjs');

@@ -1,22 +1,18 @@
-import { Montserrat_400Regular } from '@expo-google-fonts/montserrat/400Regular';
-import { Montserrat_500Medium } from '@expo-google-fonts/montserrat/500Medium';
-import { Montserrat_600SemiBold } from '@expo-google-fonts/montserrat/600SemiBold';
-import { Montserrat_700Bold } from '@expo-google-fonts/montserrat/700Bold';
-import Ionicons from '@expo/vector-icons/Ionicons';
 import { FontDisplay, useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect } from 'react';
 import { Platform } from 'react-native';
-import { fonts } from '../styles';
+import { fonts, ICON_FONT } from '../styles';
 
 const swapping = (uri) => (Platform.OS === 'web' ? { uri, display: FontDisplay.SWAP } : uri);
 
+// Made by scripts/build-fonts.mjs.
 const FONT_FILES = {
-  [fonts.regular]: swapping(Montserrat_400Regular),
-  [fonts.medium]: swapping(Montserrat_500Medium),
-  [fonts.semibold]: swapping(Montserrat_600SemiBold),
-  [fonts.bold]: swapping(Montserrat_700Bold),
-  ...Ionicons.font,
+  [fonts.regular]: swapping(require('../../assets/fonts/Montserrat_400Regular.ttf')),
+  [fonts.medium]: swapping(require('../../assets/fonts/Montserrat_500Medium.ttf')),
+  [fonts.semibold]: swapping(require('../../assets/fonts/Montserrat_600SemiBold.ttf')),
+  [fonts.bold]: swapping(require('../../assets/fonts/Montserrat_700Bold.ttf')),
+  [ICON_FONT]: require('../../assets/fonts/Icons.ttf'),
 };
 
 SplashScreen.preventAutoHideAsync();
