@@ -9,7 +9,7 @@ import { inProject, writeGenerated } from './lib/project.mjs';
 const IONICONS = 'node_modules/@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/Ionicons.ttf';
 const WEIGHTS = ['400Regular', '500Medium', '600SemiBold', '700Bold'];
 // The features that text gets without asking. Small capitals, alternates and the like are half of the font.
-const FEATURES = ['calt', 'ccmp', 'kern', 'liga', 'locl', 'mark', 'mkmk', 'rlig'];
+const FEATURES = ['calt', 'ccmp', 'kern', 'liga', 'locl', 'mark', 'mkmk', 'rlig', 'rvrn'];
 const LICENCE_NAME_IDS = [13, 14];
 
 function usedIcons() {
