@@ -1,4 +1,5 @@
 const { withAppDelegate } = require('expo/config-plugins');
+const insertAfter = require('./insertAfter');
 
 const OVERRIDE = `  public override func application(
     _ application: UIApplication,
@@ -15,12 +16,10 @@ const OVERRIDE = `  public override func application(
 // It is noted for src/platform/quickActions.js to pick up.
 module.exports = (config) =>
   withAppDelegate(config, (mod) => {
-    const { contents } = mod.modResults;
-    if (!contents.includes(OVERRIDE)) {
-      mod.modResults.contents = contents.replace(
-        /class AppDelegate: ExpoAppDelegate.*\{\n/,
-        (opening) => opening + OVERRIDE,
-      );
-    }
+    mod.modResults.contents = insertAfter(
+      mod.modResults.contents,
+      /class AppDelegate: ExpoAppDelegate.*\{\n/,
+      OVERRIDE,
+    );
     return mod;
   });

@@ -85,7 +85,11 @@ export async function checkAndroidProject(project, check) {
   );
   check(
     'android: keeps a share that arrives while the app is being restored',
-    sourceOf(project, 'MainActivity.kt').includes('ExpoShareIntentSingleton.intent = intent'),
+    sourceOf(project, 'MainActivity.kt').includes('ExpoShareIntentSingleton.intent = next'),
+  );
+  check(
+    'android: opens a quick action as a link, at a first start and a later one',
+    sourceOf(project, 'MainActivity.kt').match(/\breadable\(intent\)/g)?.length === 2,
   );
 }
 
@@ -122,6 +126,22 @@ export function checkIosProject(project, check) {
   check(
     'ios: keeps the quick action of a cold start',
     sourceOf(project, 'AppDelegate.swift').includes('launchQuickAction'),
+  );
+
+  const extension = sourceOf(project, 'ShareViewController.swift');
+  check(
+    'ios: the share extension waits for each item in turn',
+    extension.includes('await Task.detached') && !/^ +Task(\.detached \{| \{ @MainActor)/m.test(extension),
+  );
+  const groups = plist.parse(sourceOf(project, 'BlogEditor.entitlements'))['com.apple.security.application-groups'];
+  check(
+    'ios: the app, its widget and its share extension meet in one App Group',
+    [app.AppGroupIdentifier, app.ExpoWidgetsAppGroupIdentifier].every((group) => String(groups) === group),
+    String(groups),
+  );
+  check(
+    "ios: the local network is asked for in the app's own words",
+    app.NSLocalNetworkUsageDescription.startsWith('Blog Editor'),
   );
 
   const rule = share?.NSExtension.NSExtensionAttributes.NSExtensionActivationRule ?? {};

@@ -1,4 +1,4 @@
-import { File } from 'expo-file-system';
+import { File, Paths } from 'expo-file-system';
 import { getShareExtensionKey, parseShareIntent, ShareIntentModule } from 'expo-share-intent';
 import { AppState, Linking, Platform } from 'react-native';
 
@@ -21,23 +21,31 @@ function shareOf(value) {
   };
 }
 
-// The iOS extension copies each photo, location and all, into the app group's folder, which nothing else ever empties.
-function removeExtensionCopies(files) {
-  for (const { uri } of files.filter((file) => file.uri.includes('/Shared/AppGroup/'))) {
-    const copy = new File(uri);
-    if (copy.exists) copy.delete();
-  }
+// The library copies each photo, location and all, and never deletes it: into the app group's folder on iOS, and on
+// Android into the cache. There `filePath` may also be the other app's own file.
+function libraryCopies(value, { files }) {
+  if (Platform.OS === 'ios')
+    return files.filter(({ uri }) => uri.includes('/Shared/AppGroup/')).map(({ uri }) => new File(uri));
+  const cached = (value.files ?? []).filter((file) => `file://${file?.filePath}`.startsWith(Paths.cache.uri));
+  return cached.map(({ filePath }) => new File(Paths.cache, filePath.split('/').at(-1)));
 }
+
+// Android reports that it could not make such a copy, and then delivers the share.
+const isAboutCopy = (problem) => /absoluteFilePath/.test(problem);
 
 /**
  * Calls `store(share)` for each share from another app, at a cold or a warm start. Gives a function that stops.
  * The library's hook is not used: it forgets a share when the app leaves the foreground, stored or not.
  */
 export function watchShares(store) {
-  async function keep(share) {
+  async function keep(share, copies = []) {
     if (!(await store(share))) return;
     ShareIntentModule.clearShareIntent(getShareExtensionKey({ scheme: SCHEME }));
-    if (Platform.OS === 'ios') removeExtensionCopies(share.files ?? []);
+    for (const copy of copies) if (copy.exists) copy.delete();
+  }
+  function keepDelivered({ value }) {
+    const share = shareOf(value);
+    return keep(share, libraryCopies(value, share));
   }
   const keepUnreadable = () => keep({});
   async function fetchShare(url) {
@@ -50,8 +58,8 @@ export function watchShares(store) {
   }
   const onLink = (url) => isShareLink(url) && fetchShare(url);
   const subscriptions = [
-    ShareIntentModule.addListener('onChange', ({ value }) => keep(shareOf(value))),
-    ShareIntentModule.addListener('onError', keepUnreadable),
+    ShareIntentModule.addListener('onChange', keepDelivered),
+    ShareIntentModule.addListener('onError', ({ value }) => isAboutCopy(value) || keepUnreadable()),
   ];
   if (Platform.OS === 'ios') {
     subscriptions.push(Linking.addEventListener('url', ({ url }) => onLink(url)));

@@ -7,6 +7,7 @@ import { disconnectAccount } from '../../src/commands/accounts';
 import { connectSite } from '../../src/commands/connect';
 import { createDraft } from '../../src/commands/saveEdits';
 import { discardShare, readShares } from '../../src/commands/shareInbox';
+import { LINKS } from '../../src/constants/links';
 import { accounts } from '../../src/db/accounts';
 import { posts } from '../../src/db/posts';
 import { getRuntime } from '../../src/runtime';
@@ -29,6 +30,10 @@ const press = async (name) => fireEvent.press((await screen.findAllByRole('butto
 const connect = () => connectSite(ctx, { siteUrl: standIn.url, adminKey: standIn.adminKey });
 const emitShare = (value) => shareModule.emit('onChange', { value: isIos ? JSON.stringify(value) : value });
 const openLink = (url) => act(async () => linkListeners.forEach((listener) => listener({ url })));
+
+// On Android, plugins/withAndroidIntents.js makes a link of each quick action.
+const launchWith = (actionId) =>
+  isIos ? Settings.set({ launchQuickAction: actionId }) : Linking.getInitialURL.mockResolvedValue(actionId);
 
 function shareAtLaunch(value) {
   Linking.getInitialURL.mockResolvedValue(isIos ? SHARE_LINK : null);
@@ -61,12 +66,30 @@ afterAll(() => ctx.engine.stop());
 
 test('the quick action that starts the app opens its screen', async () => {
   await connect();
-  if (isIos) Settings.set({ launchQuickAction: 'newNote' });
-  else jest.replaceProperty(require('expo-quick-actions'), 'initial', { id: 'newNote' });
+  launchWith(LINKS.newNote);
   await render(<App />);
   await screen.findByLabelText('Post body');
   expect(screen.queryByLabelText('Title')).toBeNull();
-  expect(quickActions.setItems.mock.lastCall[0].map(({ title }) => title)).toEqual(['New post', 'New note', 'Search']);
+  expect(quickActions.setItems.mock.lastCall[0]).toMatchObject([
+    { id: LINKS.newPost, title: 'New post' },
+    { id: LINKS.newNote, title: 'New note' },
+    { id: LINKS.search, title: 'Search' },
+  ]);
+});
+
+test('in a process that outlives its screens, each start follows its own quick action and no earlier one', async () => {
+  await connect();
+  for (const link of [LINKS.newNote, LINKS.newPost]) {
+    launchWith(link);
+    await render(<App />);
+    await screen.findByLabelText('Post body');
+    expect(Boolean(screen.queryByLabelText('Title'))).toBe(link === LINKS.newPost);
+    await screen.unmount();
+  }
+  Linking.getInitialURL.mockResolvedValue(null);
+  await render(<App />);
+  await screen.findByText('No posts yet');
+  expect(screen.queryByLabelText('Post body')).toBeNull();
 });
 
 test('a quick action over an open post saves that post and opens a new one', async () => {
@@ -74,7 +97,7 @@ test('a quick action over an open post saves that post and opens a new one', asy
   await render(<App />);
   await press('New post');
   await typeInBody('First thought');
-  await act(async () => quickActions.emit('onQuickAction', { id: 'newNote' }));
+  await (isIos ? act(async () => quickActions.emit('onQuickAction', { id: LINKS.newNote })) : openLink(LINKS.newNote));
   await waitFor(async () => expect(await posts.list(ctx.db)).toMatchObject([{ excerpt: 'First thought' }]));
   await waitFor(() => expect(editorPage().html).not.toContain('First thought'));
 });
