@@ -7,7 +7,7 @@ import { GIF, formatOf } from './images/formats';
 import { AI_BOUNDS, PREVIEW_BOUNDS, Refusal, STORED_BOUNDS } from './images/limits';
 import { readGif } from './images/metadata';
 import { redraw } from './images/redraw';
-import { readUri } from './images/uris';
+import { readUri, releasePicked } from './images/uris';
 
 const STORED_QUALITY = 0.85;
 const REDUCED_QUALITY = 0.75;
@@ -53,6 +53,7 @@ function prepare(bytes) {
 
 async function store({ uri, name }, pathStem) {
   const original = await naming(name, UNREADABLE, () => readUri(uri));
+  releasePicked(uri);
   const { bytes, type, width, height } = await naming(name, DAMAGED, () => prepare(original));
   const path = `${pathStem}.${type.extension}`;
   await naming(name, 'could not be saved. The device may be out of space', () => files.writeBytes(path, bytes));

@@ -32,10 +32,7 @@ test('a picked photo is stored under a relative path, within 2000 px, with no EX
 
   expect(stored).toEqual({ path: 'account/asset.jpg', mime: 'image/jpeg', width: 2000, height: 2667 });
   expect(await exifr.parse(Buffer.from(await files.readBytes(stored.path)))).toBeUndefined();
-  expect([...disk.keys()]).toEqual([
-    'file:///cache/picked-sideways-with-gps.jpg',
-    'file:///documents/images/account/asset.jpg',
-  ]);
+  expect([...disk.keys()]).toEqual(['file:///documents/images/account/asset.jpg']);
 });
 
 test('content decides the type, not the name', async () => {

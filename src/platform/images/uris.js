@@ -1,7 +1,7 @@
 import { base64 } from '@scure/base';
 import { Asset } from 'expo-asset';
 import { randomUUID } from 'expo-crypto';
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 
 import { download } from './download';
 import { checkFileSize } from './limits';
@@ -28,6 +28,11 @@ export async function temporaryUri(bytes) {
   const file = new File(Paths.cache, randomUUID());
   await file.write(bytes);
   return file.uri;
+}
+
+/** The picker leaves its copy of a photo, location and all, in the cache. Any other file is left alone. */
+export function releasePicked(uri) {
+  if (String(uri).startsWith(new Directory(Paths.cache, 'ImagePicker').uri)) releaseUri(uri);
 }
 
 export function releaseUri(uri) {

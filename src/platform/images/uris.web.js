@@ -7,3 +7,6 @@ export const readUri = (source) => download(typeof source === 'string' ? source 
 export const temporaryUri = async (bytes) => URL.createObjectURL(new Blob([bytes]));
 
 export const releaseUri = (uri) => URL.revokeObjectURL(uri);
+
+// A browser's picker makes no copy.
+export function releasePicked() {}

@@ -79,7 +79,7 @@ export const imagePicker = { launchImageLibraryAsync: jest.fn(async () => ({ can
 
 /** Makes the next pick return these files of tests/fixtures. */
 export function pickNext(...names) {
-  const assets = names.map((fileName) => ({ uri: `file:///cache/picked-${fileName}`, fileName }));
+  const assets = names.map((fileName) => ({ uri: `file:///cache/ImagePicker/${fileName}`, fileName }));
   assets.forEach(({ uri, fileName }) => disk.set(uri, readFileSync(`tests/fixtures/${fileName}`)));
   imagePicker.launchImageLibraryAsync.mockResolvedValueOnce({ canceled: false, assets });
 }
