@@ -20,7 +20,15 @@ function check(claim, holds, found = '') {
 
 function exportBundles() {
   const output = inProject('dist/native');
-  const options = ['--output-dir', output, '--max-workers', '2', ...(hasHermesCompiler ? [] : ['--no-bytecode'])];
+  // With source maps, as both release builds are made: Hermes then leaves its line tables out of the bundle.
+  const options = [
+    '--output-dir',
+    output,
+    '--source-maps',
+    '--max-workers',
+    '2',
+    ...(hasHermesCompiler ? [] : ['--no-bytecode']),
+  ];
   runExpo(['export', '--platform', 'ios', '--platform', 'android', ...options], {
     stdio: ['ignore', 'ignore', 'inherit'],
   });

@@ -144,6 +144,8 @@ export function checkIosProject(project, check) {
     app.NSLocalNetworkUsageDescription.startsWith('Blog Editor'),
   );
 
+  check('ios: the bundle is built without line tables', sourceOf(project, '.xcode.env').includes('SOURCEMAP_FILE'));
+
   const rule = share?.NSExtension.NSExtensionAttributes.NSExtensionActivationRule ?? {};
   check(
     'ios: takes shared text, a link, or up to 10 images',

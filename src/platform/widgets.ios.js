@@ -1,10 +1,11 @@
-import { Link, Spacer, Text, VStack } from '@expo/ui/swift-ui';
-import { containerBackground, font, foregroundStyle, lineLimit, widgetURL } from '@expo/ui/swift-ui/modifiers';
+/* global Link, Spacer, VStack, containerBackground, font, foregroundStyle, lineLimit, widgetURL */
+/* eslint react/jsx-no-undef: [error, { allowGlobals: true }] */
 import { createWidget } from 'expo-widgets';
 
 import { colorsFor } from '../styles';
 
-// This function is compiled to a string and run by the widget, so it can use only its props and @expo/ui.
+// This function is compiled to a string and run by the widget, so it can use only its props and @expo/ui's names,
+// which are globals there. Importing them would only add the library to the app's own bundle.
 // A small widget has one tap target, which is New post; in a medium one each line is its own.
 function BlogWidget({ heading, draft, counts, newPost, colors }) {
   'widget';
