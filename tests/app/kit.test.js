@@ -4,7 +4,7 @@ import { createStackNavigator } from '@react-navigation/stack';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { Platform } from 'react-native';
+import { DeviceEventEmitter, Platform, ScrollView, TextInput } from 'react-native';
 import {
   ActionMenu,
   Button,
@@ -57,6 +57,15 @@ async function openForm(props) {
   await press('More');
   await press('Rename');
 }
+
+test('a sheet scrolls to the focused field when the keyboard opens', async () => {
+  await openForm();
+  const field = { measureLayout: (_content, onMeasured) => onMeasured(20, 340) };
+  const focused = jest.spyOn(TextInput.State, 'currentlyFocusedInput').mockReturnValue(field);
+  await act(() => DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { height: 300 } }));
+  focused.mockRestore();
+  expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 340 });
+});
 
 test('a sheet opens as another closes, and hides the screen under it until it is closed', async () => {
   await openForm();

@@ -4,6 +4,7 @@ import { Keyboard, Platform, Pressable, StyleSheet, useWindowDimensions, View } 
 import Animated, { interpolate, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import useDismissRequest from '../../hooks/useDismissRequest';
+import useFieldInView from '../../hooks/useFieldInView';
 import useModalFocus from '../../hooks/useModalFocus';
 import useTheme from '../../hooks/useTheme';
 import { spacing } from '../../styles';
@@ -30,12 +31,15 @@ export default function SheetPanel({ title, onClose, onTop, leaving, children })
   const { width } = useWindowDimensions();
   const sheet = useRef(null);
   const titleRef = useRef(null);
+  const scroller = useRef(null);
+  const content = useRef(null);
   const position = useSharedValue(-1);
   const scrim = useAnimatedStyle(() => ({ opacity: interpolate(position.get(), [-1, 0], [0, 0.55], 'clamp') }));
   const [swipes, setSwipes] = useState(0);
 
   useDismissRequest(onTop, onClose);
   useModalFocus(titleRef);
+  useFieldInView(onTop, scroller, content);
 
   useEffect(() => {
     if (leaving) sheet.current?.forceClose();
@@ -72,14 +76,19 @@ export default function SheetPanel({ title, onClose, onTop, leaving, children })
         accessibilityLabel={null}
         style={{ marginHorizontal: Math.max(0, (width - MAX_WIDTH) / 2) }}
       >
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <BottomSheetScrollView ref={scroller} keyboardShouldPersistTaps="handled">
           <View className="flex-row items-center gap-2 pb-1 pl-5 pr-2">
             <AppText ref={titleRef} variant="heading" numberOfLines={2} className="flex-1 text-lg">
               {title}
             </AppText>
             <IconButton icon="close" label="Close" tone="muted" onPress={() => onClose()} />
           </View>
-          <View className="gap-4 px-5 pt-1" style={{ paddingBottom: insets.bottom + spacing.lg }}>
+          <View
+            ref={content}
+            collapsable={false}
+            className="gap-4 px-5 pt-1"
+            style={{ paddingBottom: insets.bottom + spacing.lg }}
+          >
             <InSheetContext value>{children}</InSheetContext>
           </View>
         </BottomSheetScrollView>
