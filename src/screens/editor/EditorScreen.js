@@ -75,8 +75,8 @@ export default function EditorScreen({ navigation, route: { params = NO_PARAMS }
 
   const onStored = useCallback((storedId) => setOpening((last) => ({ ...last, storedId })), []);
   useEffect(() => {
-    if (opening.storedId && !opening.params.localId) navigation.setParams({ localId: opening.storedId });
-  }, [navigation, opening]);
+    if (isInFront && opening.storedId && !opening.params.localId) navigation.setParams({ localId: opening.storedId });
+  }, [isInFront, navigation, opening]);
 
   return (
     account && (
