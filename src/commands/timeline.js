@@ -1,8 +1,8 @@
 import { tagsInUse } from '../db/posts';
 import { pulls } from '../db/pulls';
-import { countListed, listEntries, rowsById, writeCount } from '../db/timeline';
+import { countListed, listEntries, rowsById, rowsWithBodies, writeCount } from '../db/timeline';
 import { requireAccount } from './gates';
-import { searchWords, withMatches } from './timelineMatches';
+import { searchWords, withMatch } from './timelineMatches';
 
 // A view is `{ accountId, type, search, sort, filters: { status, tag, hasImage, unsynced, period: { from, to } } }`.
 
@@ -11,11 +11,11 @@ const stampOf = ({ localId, revision }) => `${localId}:${revision}`;
 
 async function readRows(sql, entries, words) {
   if (!entries.length) return new Map();
-  const rows = await rowsById(
-    sql,
-    entries.map(({ id }) => id),
-  );
-  return new Map((words.length ? await withMatches(sql, rows, words) : rows).map((row) => [row.id, row]));
+  const ids = entries.map(({ id }) => id);
+  const rows = words.length
+    ? (await rowsWithBodies(sql, ids)).map((row) => withMatch(row, words))
+    : await rowsById(sql, ids);
+  return new Map(rows.map((row) => [row.id, row]));
 }
 
 /**

@@ -1,6 +1,5 @@
 import { findMatch, foldText, summarize } from '../content';
 import { labelOf } from '../content/postFields';
-import { bodiesOf } from '../db/timeline';
 import { clip, oneLine } from '../utils/text';
 
 const LEAD_IN = 24;
@@ -38,23 +37,16 @@ function passageWith(text, word) {
   return oneLine(lead + shown + (shown.length < rest.length ? '…' : ''));
 }
 
-/** Adds `match: { label, tag, passage }` to each row: why it was found, as marked pieces of text. */
-export async function withMatches(sql, rows, words) {
-  const unseenIn = (row) => words.filter((word) => !holds(labelOf(row), word));
-  const bodies = await bodiesOf(
-    sql,
-    rows.filter((row) => unseenIn(row).length),
-  );
-  return rows.map((row) => {
-    const unseen = unseenIn(row);
-    const tag = row.tags.find((name) => unseen.some((word) => holds(name, word)));
-    const word = unseen.find((each) => !holds(tag, each));
-    const passage = word && passageWith(summarize(bodies.get(row.id)).plaintext, word);
-    const match = {
-      label: marked(labelOf(row), words),
-      tag: tag ? marked(tag, words) : null,
-      passage: passage ? marked(passage, words) : null,
-    };
-    return { ...row, match };
-  });
+/** A row with, in place of its body, `match: { label, tag, passage }`: why it was found, as marked pieces of text. */
+export function withMatch({ lexical, ...row }, words) {
+  const unseen = words.filter((word) => !holds(labelOf(row), word));
+  const tag = row.tags.find((name) => unseen.some((word) => holds(name, word)));
+  const word = unseen.find((each) => !holds(tag, each));
+  const passage = word && passageWith(summarize(lexical).plaintext, word);
+  const match = {
+    label: marked(labelOf(row), words),
+    tag: tag ? marked(tag, words) : null,
+    passage: passage ? marked(passage, words) : null,
+  };
+  return { ...row, match };
 }

@@ -63,27 +63,25 @@ export async function countListed(sql, view) {
 /** Grows with every write to the database. */
 export const writeCount = async (sql) => (await sql.get('SELECT total_changes() AS count')).count;
 
-const AMONG = 'id IN (SELECT value FROM json_each(?))';
+const ROW_COLUMNS = `id, localId, accountId, type, title, excerpt, thumbnail, tags, status, siteStatus, publishAt, url,
+  localUpdatedAt, syncState, queued, wordCount`;
 
-export async function rowsById(sql, ids) {
-  const rows = await sql.all(
-    `SELECT id, localId, accountId, type, title, excerpt, thumbnail, tags, status, siteStatus, publishAt, url,
-            localUpdatedAt, syncState, queued, wordCount
-     FROM posts WHERE ${AMONG}`,
-    [JSON.stringify(ids)],
+const selectAmong = async (sql, ids, source) =>
+  (await sql.all(`SELECT ${source} WHERE id IN (SELECT value FROM json_each(?))`, [JSON.stringify(ids)])).map(
+    posts.decode,
   );
-  return rows.map(posts.decode);
-}
 
-/** The current bodies of listed rows, by id. Those with no local work, which is most, take one query between them. */
-export async function bodiesOf(sql, rows) {
-  const clean = rows.filter((row) => row.syncState === 'clean').map((row) => row.id);
-  const stored = clean.length
-    ? await sql.all(`SELECT id, base ->> 'lexical' AS lexical FROM post_bodies WHERE ${AMONG}`, [JSON.stringify(clean)])
-    : [];
-  const bodies = new Map(stored.map(({ id, lexical }) => [id, lexical]));
-  for (const { id, localId } of rows) {
-    if (!bodies.has(id)) bodies.set(id, currentVersion(await loadRecord(sql, localId)).lexical);
+export const rowsById = (sql, ids) => selectAmong(sql, ids, `${ROW_COLUMNS} FROM posts`);
+
+/** The same with each post's current `lexical`. Only a post with local work, which is rare, takes a further query. */
+export async function rowsWithBodies(sql, ids) {
+  const rows = await selectAmong(
+    sql,
+    ids,
+    `${ROW_COLUMNS}, base ->> 'lexical' AS lexical FROM posts JOIN post_bodies USING (id)`,
+  );
+  for (const row of rows) {
+    if (row.syncState !== 'clean') row.lexical = currentVersion(await loadRecord(sql, row.localId)).lexical;
   }
-  return bodies;
+  return rows;
 }

@@ -43,6 +43,15 @@ test('search needs every word, ignores case and accents, and has no wildcards', 
   ]);
 });
 
+test('search finds a repeated word and part of a word, and quotes the text as the phone has it', async () => {
+  const { list, edit } = await blogWith([{ text: 'tide after tide, the ebbtide' }]);
+  const passageOf = async (search) => (await list({ search }))[0]?.match.passage.map(({ text }) => text).join('');
+  expect(await passageOf('tide, bbti')).toBe('tide after tide, the ebbtide');
+  await edit((await list({}))[0].localId, { lexical: bodyFrom(paragraphsFrom('tide and slack water')) });
+  expect(await passageOf('slack')).toBe('tide and slack water');
+  expect(await passageOf('ebbtide')).toBeUndefined();
+});
+
 test('statistics count live posts by local month, and a bar leads to exactly its posts', async () => {
   const { list, stats } = await blogWith([
     { text: 'word '.repeat(266), tags: ['Travel'], published_at: new Date(2026, 11, 31, 23, 59).getTime() },
