@@ -5,7 +5,7 @@ import { fieldsOf } from '../../commands/manage/forms';
 import { applyAction, saveItem } from '../../commands/manage/writes';
 import useAction from '../../hooks/useAction';
 import useFeedback from '../../hooks/useFeedback';
-import useGuardedLeave from '../../hooks/useGuardedLeave';
+import useAskBeforeLeaving from '../../hooks/useAskBeforeLeaving';
 
 const KEEP_TYPING = { keepDirtyValues: true, keepErrors: true, keepIsSubmitted: true };
 
@@ -24,7 +24,7 @@ export default function useResourceForm(source, form) {
   });
   const values = { ...held, ...useWatch({ control }) };
   const fields = fieldsOf(source, form, values);
-  const leave = useGuardedLeave(Object.keys(formState.dirtyFields).length > 0);
+  const leave = useAskBeforeLeaving(Object.keys(formState.dirtyFields).length > 0);
 
   function finish(done, remark) {
     toast(remark ? { message: remark, tone: 'warning' } : { message: capitalised(`${noun} ${done}`) });

@@ -5,7 +5,7 @@ import { connectSite, reconnectSite } from '../../commands/connect';
 import { startDemo } from '../../commands/demo';
 import useAction from '../../hooks/useAction';
 import useFeedback from '../../hooks/useFeedback';
-import useGuardedLeave from '../../hooks/useGuardedLeave';
+import useAskBeforeLeaving from '../../hooks/useAskBeforeLeaving';
 import { Button, FormField } from '../common';
 import CredentialField from './CredentialField';
 
@@ -19,7 +19,7 @@ export default function ConnectForm({ account }) {
   const { control, handleSubmit, setError, setFocus, formState } = useForm({
     defaultValues: { siteUrl: account?.adminUrl ?? '', adminKey: '', staffToken: '' },
   });
-  const leave = useGuardedLeave(formState.isDirty);
+  const leave = useAskBeforeLeaving(formState.isDirty);
 
   async function send(form) {
     const command = account ? reconnectSite : connectSite;

@@ -4,7 +4,7 @@ import { useRef } from 'react';
 import useGuardedClose from './useGuardedClose';
 
 /** Leaving the screen while `isDirty` asks first. The function returned leaves without asking. */
-export default function useGuardedLeave(isDirty) {
+export default function useAskBeforeLeaving(isDirty) {
   const navigation = useNavigation();
   const isReleased = useRef(false);
   const heldAction = useRef(null);
