@@ -44,7 +44,11 @@ export default function Months({ months, onPress }) {
             </>
           ) : null}
         </View>
-        <MonthBars months={shown} measure={measure} onPress={onPress} />
+        {shown.some((month) => month.posts) ? (
+          <MonthBars key={span} months={shown} measure={measure} onPress={onPress} />
+        ) : (
+          <AppText tone="muted">Nothing was published in these months.</AppText>
+        )}
         <ChoiceGroup label="Each bar shows" options={MEASURES} value={measure} onChange={setMeasure} />
       </Panel>
       <Panel title="Publishing days">
