@@ -1,4 +1,4 @@
 export { accents, colorsFor, DEFAULT_ACCENT, palettes } from './colors';
 export { shadows, spacing } from './spacing';
-export { fonts, fontSizes, lineHeights, writing } from './typography';
+export { BAR_TEXT_LIMIT, fonts, fontSizes, lineHeights, writing } from './typography';
 export { classColors, colorsByClassName, cssVariables } from './variables';

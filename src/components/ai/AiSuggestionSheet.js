@@ -3,13 +3,12 @@ import { View } from 'react-native';
 
 import { AppText, Button, Notice, Sheet, TextField } from '../common';
 import useGuardedClose from '../../hooks/useGuardedClose';
+import useIsCramped from '../../hooks/useIsCramped';
 import SuggestionStatus from './SuggestionStatus';
 
 const Column = ({ title, className, children }) => (
-  <View role="group" aria-label={title} className={`min-w-0 flex-1 gap-1.5 rounded-xl p-3 ${className}`}>
-    <AppText variant="overline" maxFontSizeMultiplier={1.2}>
-      {title}
-    </AppText>
+  <View role="group" aria-label={title} className={`min-w-0 gap-1.5 rounded-xl p-3 ${className}`}>
+    <AppText variant="overline">{title}</AppText>
     {children}
   </View>
 );
@@ -36,6 +35,8 @@ export default function AiSuggestionSheet({
   const text = edited ?? suggested;
   const close = useGuardedClose(text !== suggested, onClose);
 
+  const [pair, half] = useIsCramped() ? ['gap-2', ''] : ['flex-row gap-2', 'flex-1'];
+
   async function keep() {
     setIsKeeping(true);
     await onKeep(text.trim());
@@ -58,11 +59,11 @@ export default function AiSuggestionSheet({
       ) : (
         <AppText variant="caption">{request.answer.modelName} suggests this. Check it before you keep it.</AppText>
       )}
-      <View className="flex-row gap-2">
-        <Column title="Original" className="bg-sunken">
+      <View className={pair}>
+        <Column title="Original" className={`bg-sunken ${half}`}>
           {original}
         </Column>
-        <Column title="Suggestion" className="bg-primary-tint">
+        <Column title="Suggestion" className={`bg-primary-tint ${half}`}>
           {preview}
         </Column>
       </View>
@@ -72,11 +73,11 @@ export default function AiSuggestionSheet({
       {warning ? <Notice tone="warning" message={warning} /> : null}
       {problem ? <Notice tone="danger" message={problem} /> : null}
       <Button label="Keep" onPress={keep} loading={isKeeping} disabled={!text.trim()} />
-      <View className="flex-row gap-2">
+      <View className={pair}>
         {edited === null ? (
-          <Button label="Edit" kind="outlined" className="flex-1" onPress={() => setEdited(suggested)} />
+          <Button label="Edit" kind="outlined" className={half} onPress={() => setEdited(suggested)} />
         ) : null}
-        <Button label="Discard" kind="danger" className="flex-1" onPress={onClose} />
+        <Button label="Discard" kind="danger" className={half} onPress={onClose} />
       </View>
     </Sheet>
   );

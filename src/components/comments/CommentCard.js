@@ -17,7 +17,7 @@ export default function CommentCard({ accountId, comment }) {
   const { ask, toast } = useFeedback();
   const isHidden = comment.status === 'hidden';
   const reports = comment.count?.reports;
-  const place = comment.post?.title ? `${comment.parent_id ? 'Reply on' : 'On'} “${comment.post.title}” · ` : '';
+  const place = comment.post?.title && `${comment.parent_id ? 'Reply on' : 'On'} “${comment.post.title}”`;
 
   async function moderate(action) {
     const { ok } = await attempt(moderateComment, { accountId, comment, action });
@@ -42,10 +42,11 @@ export default function CommentCard({ accountId, comment }) {
         <AppText variant="strong" numberOfLines={1}>
           {authorOf(comment)}
         </AppText>
-        <AppText variant="caption">{place + dateAndTime(comment.created_at)}</AppText>
+        {place ? <AppText variant="caption">{place}</AppText> : null}
+        <AppText variant="caption">{dateAndTime(comment.created_at)}</AppText>
       </View>
       {isHidden || reports ? (
-        <View className="flex-row gap-2">
+        <View className="flex-row flex-wrap gap-2">
           {isHidden ? <Chip label="Hidden" tone="warning" /> : null}
           {reports ? <Chip label={countOf(reports, 'report')} tone="danger" /> : null}
         </View>

@@ -1,4 +1,5 @@
 import { Pressable, View } from 'react-native';
+import { BAR_TEXT_LIMIT } from '../../styles';
 import AppText from './AppText';
 import Icon from './Icon';
 import SlideIn from './SlideIn';
@@ -9,17 +10,20 @@ export default function Banner({ visible = true, tone = 'warning', icon, message
 
   const look = TONES[tone];
   const frame = `flex-row items-center gap-2 px-4 py-2 ${look.fill}`;
+  const text = { variant: 'label', tone: look.text, maxFontSizeMultiplier: BAR_TEXT_LIMIT };
   const content = (
     <>
       <Icon name={icon ?? look.icon} size={18} tone={look.text} />
-      <AppText variant="label" tone={look.text} className="flex-1">
-        {message}
-      </AppText>
-      {actionLabel ? (
-        <AppText variant="label" tone={look.text} className="underline">
-          {actionLabel}
+      <View className="flex-1 flex-row flex-wrap justify-between gap-x-2">
+        <AppText {...text} className="shrink">
+          {message}
         </AppText>
-      ) : null}
+        {actionLabel ? (
+          <AppText {...text} className="underline">
+            {actionLabel}
+          </AppText>
+        ) : null}
+      </View>
       {onPress && !actionLabel ? <Icon name="chevron-forward" size={16} tone={look.text} /> : null}
     </>
   );

@@ -1,6 +1,8 @@
+import { useContext } from 'react';
 import { ActivityIndicator, Pressable } from 'react-native';
 import useTheme from '../../hooks/useTheme';
 import AppText from './AppText';
+import { TextLimitContext } from './contexts';
 import Icon from './Icon';
 
 const KINDS = {
@@ -12,6 +14,7 @@ const KINDS = {
 };
 
 export default function Button({ label, kind = 'filled', icon, loading, disabled, compact, className = '', ...props }) {
+  const textLimit = useContext(TextLimitContext);
   const { tones } = useTheme();
   const { frame, tone } = KINDS[kind];
   const size = compact ? 'min-h-11 px-4' : 'min-h-12 px-6';
@@ -27,7 +30,12 @@ export default function Button({ label, kind = 'filled', icon, loading, disabled
     >
       {loading ? <ActivityIndicator aria-hidden size="small" color={tones[tone]} /> : null}
       {icon && !loading ? <Icon name={icon} size={18} tone={tone} /> : null}
-      <AppText variant={compact ? 'label' : 'strong'} tone={tone} className="shrink text-center">
+      <AppText
+        variant={compact ? 'label' : 'strong'}
+        tone={tone}
+        maxFontSizeMultiplier={textLimit}
+        className="shrink text-center"
+      >
         {label}
       </AppText>
     </Pressable>

@@ -1,8 +1,11 @@
+import { useContext } from 'react';
 import { Pressable } from 'react-native';
 import AppText from './AppText';
+import { TextLimitContext } from './contexts';
 import Icon from './Icon';
 
 export default function ChoiceChip({ label, selected, icon, role = 'radio', disabled, className = '', ...props }) {
+  const textLimit = useContext(TextLimitContext);
   const tone = selected ? 'on-primary' : 'ink';
   return (
     <Pressable
@@ -14,7 +17,7 @@ export default function ChoiceChip({ label, selected, icon, role = 'radio', disa
       {...props}
     >
       {icon ? <Icon name={icon} size={16} tone={tone} /> : null}
-      <AppText variant="label" tone={tone} numberOfLines={1} className="shrink">
+      <AppText variant="label" tone={tone} numberOfLines={1} maxFontSizeMultiplier={textLimit} className="shrink">
         {label}
       </AppText>
     </Pressable>

@@ -16,11 +16,11 @@ export default function EmptyState({
       <View className="mb-2 h-20 w-20 items-center justify-center rounded-full bg-sunken">
         <Icon name={icon} size={36} tone="muted" />
       </View>
-      <AppText variant="heading" className="text-center">
+      <AppText variant="heading" className="w-full text-center">
         {title}
       </AppText>
       {message ? (
-        <AppText tone="muted" className="max-w-xs text-center">
+        <AppText tone="muted" className="w-full max-w-xs text-center">
           {message}
         </AppText>
       ) : null}

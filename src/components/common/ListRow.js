@@ -1,4 +1,5 @@
 import { Pressable, View } from 'react-native';
+import useIsCramped from '../../hooks/useIsCramped';
 import AppText from './AppText';
 import { useRowPadding } from './contexts';
 import Icon from './Icon';
@@ -10,6 +11,7 @@ export default function ListRow({
   left,
   value,
   right,
+  below,
   onPress,
   danger,
   disabled,
@@ -17,6 +19,8 @@ export default function ListRow({
   className = '',
   ...props
 }) {
+  const isCramped = useIsCramped();
+  const hasValue = Boolean(value) || value === 0;
   const frame = `min-h-14 flex-row items-center gap-3 py-2.5 ${useRowPadding()} ${disabled ? 'opacity-50' : ''} ${className}`;
   const content = (
     <>
@@ -29,12 +33,14 @@ export default function ListRow({
         </View>
       ) : null}
       <View className="flex-1">
-        <AppText variant="strong" tone={danger ? 'danger' : 'ink'} numberOfLines={2}>
+        <AppText variant="strong" tone={danger ? 'danger' : 'ink'} numberOfLines={isCramped ? 4 : 2}>
           {title}
         </AppText>
         {subtitle ? <AppText variant="caption">{subtitle}</AppText> : null}
+        {hasValue && isCramped ? <AppText variant="caption">{value}</AppText> : null}
+        {below ? <View className="items-start pt-1.5">{below}</View> : null}
       </View>
-      {value || value === 0 ? (
+      {hasValue && !isCramped ? (
         <AppText variant="caption" numberOfLines={2} className="max-w-[45%] text-right">
           {value}
         </AppText>

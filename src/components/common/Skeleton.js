@@ -30,7 +30,8 @@ export default function Skeleton({ rows, className = '' }) {
   }, [opacity]);
 
   return rows ? (
-    <View accessible role="progressbar" aria-label="Loading" className={className}>
+    // Focusable, so that a keyboard can scroll a page that holds nothing else.
+    <View accessible tabIndex={0} role="progressbar" aria-label="Loading" className={className}>
       <Animated.View style={{ opacity, gap: 12 }}>{placeholderRows(rows)}</Animated.View>
     </View>
   ) : (

@@ -17,17 +17,19 @@ export default function SwitchRow({ label, hint, error, value, onChange, disable
       accessibilityHint={hint}
       disabled={Boolean(disabled)}
       onPress={() => onChange(!on)}
-      className={`min-h-14 flex-row items-center gap-3 py-2 active:opacity-70 ${padding} ${disabled ? 'opacity-50' : ''} ${className}`}
+      className={`min-h-14 flex-row items-center gap-3 py-2 active:opacity-70 ${padding} ${className}`}
     >
       <View className="flex-1">
-        <AppText variant="strong">{label}</AppText>
+        <AppText variant="strong" tone={disabled ? 'muted' : 'ink'}>
+          {label}
+        </AppText>
         {error || hint ? (
           <AppText variant="caption" tone={error ? 'danger' : 'muted'}>
             {error || hint}
           </AppText>
         ) : null}
       </View>
-      <View aria-hidden className="pointer-events-none">
+      <View aria-hidden className={`pointer-events-none ${disabled ? 'opacity-50' : ''}`}>
         {Platform.OS === 'web' ? (
           // A browser's Switch holds an input, which may not sit inside another control.
           <View className={`h-7 w-12 rounded-full p-0.5 ${on ? 'items-end bg-primary' : 'bg-outline'}`}>

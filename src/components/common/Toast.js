@@ -26,20 +26,22 @@ export default function Toast({ id, message, tone, duration, actionLabel }) {
         style={shadows.floating}
       >
         <Icon name={icon} size={20} tone={text} />
-        <AppText variant="label" tone={text} className="flex-1 py-3 pr-4">
-          {message}
-        </AppText>
-        {actionLabel ? (
-          <Pressable
-            role="button"
-            onPress={() => dispatch(closeToast(id, { act: true }))}
-            className="min-h-12 justify-center px-4 active:opacity-60"
-          >
-            <AppText variant="strong" tone={text} className="underline">
-              {actionLabel}
-            </AppText>
-          </Pressable>
-        ) : null}
+        <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-4 pr-4">
+          <AppText variant="label" tone={text} className="shrink py-3">
+            {message}
+          </AppText>
+          {actionLabel ? (
+            <Pressable
+              role="button"
+              onPress={() => dispatch(closeToast(id, { act: true }))}
+              className="min-h-12 min-w-12 shrink justify-center active:opacity-60"
+            >
+              <AppText variant="strong" tone={text} className="underline">
+                {actionLabel}
+              </AppText>
+            </Pressable>
+          ) : null}
+        </View>
       </View>
     </SlideIn>
   );

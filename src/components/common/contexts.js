@@ -5,6 +5,9 @@ export const OverlayContext = createContext(null);
 // Set by whatever lies under the status bar in place of the screen: 'light' or 'dark'.
 export const StatusBarStyleContext = createContext(null);
 
+// The most that the kit's buttons and chips may enlarge their text, inside a bar.
+export const TextLimitContext = createContext(undefined);
+
 export const InSheetContext = createContext(false);
 
 export const InSectionContext = createContext(false);

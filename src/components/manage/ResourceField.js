@@ -12,6 +12,8 @@ const TEXT_INPUTS = {
   count: { inputMode: 'numeric' },
 };
 
+const NO_OPTIONS = 'No choices have come from the site yet.';
+
 const CONTROLS = { switch: SwitchRow, choice: ChoiceGroup, choices: CheckGroup };
 
 /** One field of a description (commands/manage/fields.js) as a control of the kit. */
@@ -21,5 +23,13 @@ export default function ResourceField({ control, field, readOnly }) {
   const look = CONTROLS[type]
     ? { as: CONTROLS[type], options, disabled: isLocked }
     : { ...TEXT_INPUTS[type], readOnly: isLocked };
-  return <FormField control={control} name={name} label={label} hint={hint} {...look} />;
+  return (
+    <FormField
+      control={control}
+      name={name}
+      label={label}
+      hint={hint || (options?.length === 0 ? NO_OPTIONS : undefined)}
+      {...look}
+    />
+  );
 }

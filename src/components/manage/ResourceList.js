@@ -17,7 +17,7 @@ function ResourceRow({ source, item, onPress }) {
         {...row}
         className="flex-1 px-4"
         chevron={!source.local}
-        right={chip ? <Chip {...chip} /> : undefined}
+        below={chip && <Chip {...chip} />}
         onPress={onPress}
       />
       {source.kind === 'templates' ? <StartPostButton template={item} /> : null}

@@ -14,7 +14,7 @@ const REASONS = {
 function rowsFor({ data, error, reload }, onPreview) {
   if (error) {
     const retry = <Button compact kind="outlined" label="Try again" onPress={reload} />;
-    return <ListRow title="Not available" subtitle={error.message} right={retry} />;
+    return <ListRow title="Not available" subtitle={error.message} below={retry} />;
   }
   if (!data) return <ListRow title="Asking the site…" />;
   if (!data.length) return <ListRow title="None yet" subtitle="The site keeps versions of what is sent to it." />;

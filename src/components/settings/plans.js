@@ -10,7 +10,7 @@ export const PLANS = {
 export function describeEntitlement(entitlement) {
   if (!entitlement) return 'More blogs, scheduling and newsletters';
   const { product, active, expiresAt } = entitlement;
-  const date = expiresAt && format(expiresAt, 'PP');
+  const date = expiresAt && format(expiresAt, 'd MMM yyyy');
   if (!active) return date ? `Pro ended on ${date}` : 'Pro has ended';
   return date ? `${PLANS[product].name}, until ${date}` : PLANS[product].name;
 }

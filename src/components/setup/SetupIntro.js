@@ -12,10 +12,10 @@ export default function SetupIntro({ title, message, onBack }) {
   return (
     <View className="items-center gap-1 pb-1">
       {onBack && (
-        <IconButton icon="chevron-back" size={26} label="Back" className="absolute -left-3 top-0" onPress={onBack} />
+        <IconButton icon="chevron-back" size={26} label="Back" className="-ml-3 -mt-2 self-start" onPress={onBack} />
       )}
       {hasRoom && <Image source={require('../../../assets/splash.png')} accessibilityLabel="" style={MARK_SIZE} />}
-      <AppText variant="title" numberOfLines={3} className={`text-center ${onBack ? 'px-8 pt-1' : ''}`}>
+      <AppText variant="title" numberOfLines={3} className="text-center">
         {title}
       </AppText>
       <AppText tone="muted" className="text-center">

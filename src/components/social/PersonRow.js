@@ -1,9 +1,11 @@
 import { setFollowing } from '../../commands/social';
 import useAction from '../../hooks/useAction';
+import useIsCramped from '../../hooks/useIsCramped';
 import { Button, Card, ListRow } from '../common';
 
 export default function PersonRow({ accountId, person: { name, handle }, isFollowed, onChange }) {
   const { attempt, isBusy } = useAction();
+  const place = useIsCramped() ? 'below' : 'right';
   const label = isFollowed ? 'Unfollow' : 'Follow';
 
   async function toggle() {
@@ -24,7 +26,7 @@ export default function PersonRow({ accountId, person: { name, handle }, isFollo
 
   return (
     <Card padded={false}>
-      <ListRow className="px-4" title={name} subtitle={handle} right={button} />
+      <ListRow className="px-4" title={name} subtitle={handle} {...{ [place]: button }} />
     </Card>
   );
 }

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import useIsCramped from '../../hooks/useIsCramped';
 import { countOf } from '../../utils/text';
 import { AppText, Card, Icon } from '../common';
 
@@ -7,8 +8,9 @@ const durationOf = (minutes) =>
   minutes < 60 ? `${minutes} min` : `${Math.floor(minutes / 60).toLocaleString()} h ${minutes % 60} min`;
 
 function Metric({ icon, label, value, note }) {
+  const size = useIsCramped() ? '' : 'flex-1';
   return (
-    <Card accessible role="group" aria-label={`${label}: ${value}, ${note}`} className="flex-1 gap-1">
+    <Card accessible role="group" aria-label={`${label}: ${value}, ${note}`} className={`gap-1 ${size}`}>
       <Icon name={icon} size={20} tone="gold" />
       <AppText variant="overline" className="pt-1">
         {label}
@@ -23,20 +25,21 @@ function Metric({ icon, label, value, note }) {
 
 export default function Figures({ totals, streak, rangeLabel }) {
   const posts = totals.posts.toLocaleString();
+  const pair = useIsCramped() ? 'gap-3' : 'flex-row gap-3';
   return (
     <View className="gap-3">
       <Card accessible role="group" aria-label={`Posts published: ${posts}, ${rangeLabel}`}>
         <AppText variant="overline">Posts published</AppText>
-        <AppText tone="gold" className="font-body-bold text-[56px] leading-[68px]">
+        <AppText tone="gold" maxFontSizeMultiplier={1.3} className="font-body-bold text-[56px] leading-[68px]">
           {posts}
         </AppText>
         <AppText variant="caption">{rangeLabel}</AppText>
       </Card>
-      <View className="flex-row gap-3">
+      <View className={pair}>
         <Metric icon="text-outline" label="Words" value={totals.words.toLocaleString()} note="cards included" />
         <Metric icon="time-outline" label="Reading time" value={durationOf(totals.minutes)} note="to read it all" />
       </View>
-      <View className="flex-row gap-3">
+      <View className={pair}>
         <Metric icon="resize-outline" label="Average post" value={totals.average.toLocaleString()} note="words" />
         <Metric
           icon="flame-outline"

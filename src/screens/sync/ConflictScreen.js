@@ -9,6 +9,7 @@ import { markDifferences } from '../../content/textDiff';
 import useAction from '../../hooks/useAction';
 import useFeedback from '../../hooks/useFeedback';
 import useRead from '../../hooks/useRead';
+import { BAR_TEXT_LIMIT } from '../../styles';
 
 const DETAILS = {
   featureImage: ['Cover', (src) => src?.split('/').pop()],
@@ -84,7 +85,7 @@ export default function ConflictScreen({ navigation, route }) {
   const footer = conflict && (
     <>
       {conflict.willBePublic ? (
-        <AppText variant="caption" className="text-center">
+        <AppText variant="caption" maxFontSizeMultiplier={BAR_TEXT_LIMIT} className="text-center">
           If you keep yours, your edit will be public.
         </AppText>
       ) : null}

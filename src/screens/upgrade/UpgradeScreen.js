@@ -12,6 +12,7 @@ import useAction from '../../hooks/useAction';
 import useFeedback from '../../hooks/useFeedback';
 import useRead from '../../hooks/useRead';
 import { selectEntitlement } from '../../store/sessionSlice';
+import { BAR_TEXT_LIMIT } from '../../styles';
 
 const rankOf = (product) => Object.keys(PLANS).indexOf(product);
 
@@ -42,14 +43,18 @@ export default function UpgradeScreen({ navigation, route }) {
         loading={isBusy}
         onPress={buy}
       />
-      <AppText variant="caption" className="text-center">
+      <AppText variant="caption" maxFontSizeMultiplier={BAR_TEXT_LIMIT} className="text-center">
         This version has no store. Nothing is charged, and nothing renews.
       </AppText>
     </>
   );
 
   return (
-    <Screen scroll header={<Header title="Upgrade" onBack={navigation.goBack} />} footer={footer}>
+    <Screen
+      scroll
+      header={<Header title={owned ? 'Your plan' : 'Upgrade'} onBack={navigation.goBack} />}
+      footer={footer}
+    >
       {owned && <Notice tone="success" title="You have Pro" message={describeEntitlement(entitlement)} />}
       {!owned && reason && <Notice icon="lock-closed-outline" message={reason} />}
       {!owned && entitlement && <Notice tone="warning" message={describeEntitlement(entitlement)} />}
