@@ -2,7 +2,7 @@ import { FREE_ACCOUNTS, PRO_ACCOUNTS } from '../constants/limits';
 import { accounts } from '../db/accounts';
 import { UserError } from '../utils/errors';
 
-export const READ_ONLY = 'This blog is read-only without Pro.';
+export const readOnlyNotice = (what = 'This blog') => `${what} is read-only without Pro.`;
 
 const upgradeError = (message) => new UserError(message, { code: 'upgrade' });
 
@@ -30,7 +30,7 @@ export async function requireAccount(ctx, accountId, { pro, write } = {}, sql = 
   const account = all.find((each) => each.id === accountId);
   if (!account) throw new UserError('That blog is no longer connected.');
   const { isPro, isLocked } = accessOf(account, all, await ctx.billing.getEntitlement());
-  if (write && isLocked) throw upgradeError(READ_ONLY);
+  if (write && isLocked) throw upgradeError(readOnlyNotice(account.name));
   if (pro && !isPro) throw upgradeError(`${pro} needs Pro.`);
   return account;
 }

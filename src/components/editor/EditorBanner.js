@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
 
-import { READ_ONLY } from '../../commands/gates';
+import { readOnlyNotice } from '../../commands/gates';
 import { dismissNotice } from '../../commands/outbox';
 import { discardChanges } from '../../commands/saveEdits';
 import useAccount from '../../hooks/useAccount';
@@ -50,7 +50,7 @@ export default function EditorBanner({ standing, saveError, readOnly, onRetrySav
     },
     readOnly && {
       icon: 'lock-closed-outline',
-      message: READ_ONLY,
+      message: readOnlyNotice(`This ${standing.type}`),
       onPress: () => navigation.navigate('Upgrade'),
     },
     syncState === 'conflict' && {

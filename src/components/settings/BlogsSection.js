@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
 
 import { checkRoomForBlog, switchAccount } from '../../commands/accounts';
-import { accessOf, READ_ONLY } from '../../commands/gates';
+import { accessOf, readOnlyNotice } from '../../commands/gates';
 import { PRO_ACCOUNTS } from '../../constants/limits';
 import useAccount from '../../hooks/useAccount';
 import useAction from '../../hooks/useAction';
@@ -14,7 +14,7 @@ const describe = (account, { isLocked }) =>
   [
     account.isDemo ? 'Demo · nothing is sent' : account.siteUrl.replace(/^https?:\/\//, ''),
     account.needsReconnect && 'Reconnect needed',
-    isLocked && READ_ONLY,
+    isLocked && readOnlyNotice(),
   ]
     .filter(Boolean)
     .join('\n');

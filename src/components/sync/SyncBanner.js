@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
 
-import { READ_ONLY } from '../../commands/gates';
+import { readOnlyNotice } from '../../commands/gates';
 import { readOutbox } from '../../commands/outbox';
 import useAccount from '../../hooks/useAccount';
 import useRead from '../../hooks/useRead';
@@ -54,7 +54,7 @@ export default function SyncBanner() {
   }
   if (isLocked) {
     const onPress = () => navigation.navigate('Upgrade');
-    banners.push({ icon: 'lock-closed-outline', message: READ_ONLY, onPress });
+    banners.push({ icon: 'lock-closed-outline', message: readOnlyNotice(), onPress });
   }
   return banners.map((banner) => <Banner key={banner.message} {...banner} />);
 }
