@@ -14,8 +14,8 @@ export default function Banner({ visible = true, tone = 'warning', icon, message
   const content = (
     <>
       <Icon name={icon ?? look.icon} size={18} tone={look.text} />
-      <View className="flex-1 flex-row flex-wrap justify-between gap-x-2">
-        <AppText {...text} className="shrink">
+      <View className="flex-1 flex-row flex-wrap justify-between">
+        <AppText {...text} className="shrink pr-2">
           {message}
         </AppText>
         {actionLabel ? (

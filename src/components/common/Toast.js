@@ -26,15 +26,15 @@ export default function Toast({ id, message, tone, duration, actionLabel }) {
         style={shadows.floating}
       >
         <Icon name={icon} size={20} tone={text} />
-        <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-4 pr-4">
-          <AppText variant="label" tone={text} className="shrink py-3">
+        <View className="flex-1 flex-row flex-wrap items-center justify-between">
+          <AppText variant="label" tone={text} className="shrink py-3 pr-4">
             {message}
           </AppText>
           {actionLabel ? (
             <Pressable
               role="button"
               onPress={() => dispatch(closeToast(id, { act: true }))}
-              className="min-h-12 min-w-12 shrink justify-center active:opacity-60"
+              className="min-h-12 min-w-12 shrink justify-center pr-4 active:opacity-60"
             >
               <AppText variant="strong" tone={text} className="underline">
                 {actionLabel}
