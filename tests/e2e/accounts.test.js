@@ -8,6 +8,7 @@ import {
   expectAccessible,
   field,
   openApp,
+  openTab,
   postsWith,
   site,
   tap,
@@ -27,7 +28,6 @@ beforeAll(async () => {
 });
 afterAll(() => stopGhost({ port: SECOND_PORT }));
 
-const openTab = (page, name) => page.getByRole('tab', { name }).click();
 const visible = (page, words) => page.getByText(words).filter({ visible: true });
 
 test('each mistake at setup has its own message, and a pasted admin page of a subdirectory connects', async () => {

@@ -1,23 +1,23 @@
 import {
   appUrl,
-  button,
   connect,
   eventually,
   expectAccessible,
+  exploreDemo,
   field,
   openApp,
+  openTab,
   postRow,
   postsWith,
+  see,
   site,
   tap,
   unique,
 } from '../support/e2e';
 import { card, paste, postBody } from '../support/e2e/editor';
 import { addImages } from '../support/e2e/images';
+import { tourDemo } from '../support/e2e/demoTour';
 
-const text = (page, words) => page.getByText(words).filter({ visible: true }).first();
-const see = (page, words) => text(page, words).waitFor();
-const openTab = (page, name) => page.getByRole('tab', { name }).click();
 const banner = (page) => page.getByRole('button', { name: /^Demo: nothing is sent/ });
 const rowOf = (page, title) => page.getByTestId('post-row').filter({ hasText: title });
 
@@ -29,8 +29,7 @@ const expectPicture = (row) =>
 
 async function openDemo(options) {
   const page = await openApp(options);
-  await tap(page, 'Explore demo');
-  await postRow(page, 'First boat').waitFor();
+  await exploreDemo(page);
   return page;
 }
 
@@ -84,19 +83,15 @@ test('Acceptance check 12: Demo isolation', async () => {
   await postRow(page, title).waitFor();
 });
 
-test('a tour of the whole demo asks for nothing beyond the app’s own files', async () => {
+test('a tour of the whole demo keeps its banner, and asks for nothing beyond the app’s own files', async () => {
+  const page = await openDemo();
+  await tourDemo(page, () => page.getByText('Demo: nothing is sent').waitFor());
+  expect(strayRequests(page)).toEqual([]);
+}, 240_000);
+
+test('the demo’s site gets a post once after a lost reply or a spell offline, with nothing sent out', async () => {
   const page = await openDemo();
   await expectPicture(rowOf(page, 'First boat'));
-  await tap(page, 'Actions for First boat');
-  await text(page, 'View on site').click();
-  await see(page, 'The demo has no web pages');
-  await tap(page, 'OK');
-
-  await field(page, 'Search').fill('small print');
-  await postRow(page, 'Fares, times and the small print').click();
-  await card(page, 'toggle').waitFor();
-  await tap(page, 'Back');
-  await field(page, 'Search').fill('');
 
   await flip(page, 'Lose the next reply');
   await publish(page, 'Sent once', () =>
@@ -116,47 +111,8 @@ test('a tour of the whole demo asks for nothing beyond the app’s own files', a
   await see(page, 'Waiting to upload');
   await flip(page, 'Go offline');
   await expectOnDemoSite(page, '38 published');
-
-  await postRow(page, 'First boat').click();
-  await postBody(page).waitFor();
-  await banner(page).click();
-  await expectAccessible(page);
-  await tap(page, /^Edit a post on the site/);
-  await tap(page, 'Back to the post');
-  await postBody(page).getByText('Added on this phone').waitFor();
-  await tap(page, 'Update');
-  await button(page, 'Conflict').click();
-  await see(page, 'Added on the site by a colleague');
-  await tap(page, 'Keep mine');
-  await see(page, 'Updated on the site');
-
-  await tap(page, 'Comments');
-  await see(page, 'I had come about the ladder');
-  await tap(page, 'Back');
-  await openTab(page, 'Stats');
-  await see(page, '18 members');
-  await see(page, 'Writing in the middle of the river');
-  await openTab(page, 'Social');
-  await see(page, 'A spoonbill on the Skerry side');
-
-  await openTab(page, 'Manage');
-  for (const [list, entry] of Object.entries({
-    Pages: 'Finding the ferry',
-    Tags: 'Birds',
-    Members: 'Arlo Finch',
-    Tiers: 'Plank owner',
-    Offers: 'Spring tide',
-    Authors: 'Tomas Reed',
-    Templates: 'No sailings',
-    Newsletters: 'Sailing notices',
-  })) {
-    await tap(page, new RegExp(`^${list}`));
-    await see(page, entry);
-    await banner(page).waitFor();
-    await tap(page, 'Back');
-  }
   expect(strayRequests(page)).toEqual([]);
-}, 240_000);
+});
 
 test('the demo outlives its tab, and is reset and removed from Settings', async () => {
   const page = await openDemo({ colorScheme: 'dark' });

@@ -1,10 +1,21 @@
 import { signToken } from '../../src/api/token';
-import { admin, blockSite, button, connect, expectAccessible, field, openApp, site, tap, unique } from '../support/e2e';
+import {
+  admin,
+  blockSite,
+  button,
+  connect,
+  expectAccessible,
+  field,
+  openApp,
+  openTab,
+  see,
+  site,
+  tap,
+  unique,
+} from '../support/e2e';
 import { startStandIn } from '../support/standIn';
 
-const openTab = (page, name) => page.getByRole('tab', { name }).click();
 const choose = (page, name) => page.getByRole('radio', { name, exact: true }).click();
-const see = (page, words) => page.getByText(words).filter({ visible: true }).first().waitFor();
 
 async function openAsStaff(target, options) {
   const page = await openApp(options);

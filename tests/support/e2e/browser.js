@@ -34,6 +34,10 @@ export const button = (page, name) => page.getByRole('button', { name, exact: tr
 
 export const tap = (page, name) => button(page, name).click();
 
+export const openTab = (page, name) => page.getByRole('tab', { name }).click();
+
+export const see = (page, words) => page.getByText(words).filter({ visible: true }).first().waitFor();
+
 /** The button of the timeline row whose text has these words. */
 export const postRow = (page, words) =>
   page.getByTestId('post-row').filter({ hasText: words, visible: true }).getByRole('button').first();
@@ -48,6 +52,11 @@ export async function connect(page, site, { staff = false } = {}) {
   if (staff) await field(page, 'Staff token').fill(site.staffToken);
   await tap(page, 'Connect');
   await button(page, 'New post').first().waitFor();
+}
+
+export async function exploreDemo(page) {
+  await tap(page, 'Explore demo');
+  await postRow(page, 'First boat').waitFor();
 }
 
 /** Makes the site unreachable while the app itself still loads. Resolves to a function that undoes it. */

@@ -1,3 +1,3 @@
-export { appUrl, blockSite, button, connect, field, openApp, postRow, tap } from './browser';
-export { eventually, expectAccessible } from './checks';
+export { appUrl, blockSite, button, connect, exploreDemo, field, openApp, openTab, postRow, see, tap } from './browser';
+export { eventually, expectAccessible, expectUsableControls } from './checks';
 export { admin, postsWith, site, unique } from './site';
