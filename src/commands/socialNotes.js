@@ -1,5 +1,5 @@
 import { createNote, readOwnPosts, readThread } from '../api/services/socialService';
-import { SECOND } from '../constants/timing';
+import { MINUTE } from '../constants/timing';
 import { accounts } from '../db/accounts';
 import { saveDraftText, socialDrafts } from '../db/socialItems';
 import { fieldError, UserError } from '../utils/errors';
@@ -10,8 +10,8 @@ import { requireStaff } from './staff';
 export const MAX_NOTE_LENGTH = 500;
 
 const MOST_PAGES = 50;
-// A request that was cut off may still be at work in the service.
-const SETTLING_TIME = 5 * SECOND;
+// A request that was cut off can land until its five-minute identity token expires, and then takes a moment more.
+const SETTLING_TIME = 6 * MINUTE;
 
 const sending = new Set();
 
@@ -62,6 +62,15 @@ const hasArrived = async (request, inReplyTo, { text, knownIds }) =>
     (item) => !knownIds.includes(item.id) && sameWords(item.text, text),
   );
 
+/** Whether an unconfirmed send arrived. Not finding it proves nothing while it can still land, and then this rejects. */
+async function settle(ctx, request, inReplyTo, attempt) {
+  const wait = SETTLING_TIME - Math.abs(ctx.clock.now() - attempt.at);
+  if (await hasArrived(request, inReplyTo, attempt)) return true;
+  if (wait <= 0) return false;
+  const minutes = countOf(Math.ceil(wait / MINUTE), 'minute');
+  throw new UserError(`The last try may still arrive. So that nothing is posted twice, try again in ${minutes}.`);
+}
+
 /** The service would post a repeated request twice, so each send is recorded first and looked for before the next. */
 async function deliver(ctx, where, text) {
   const { accountId, inReplyTo } = where;
@@ -69,13 +78,10 @@ async function deliver(ctx, where, text) {
   const request = await requireSocial(ctx, accountId, { write: true });
 
   const earlier = (await socialDrafts.find(ctx.db, where))?.unconfirmed;
-  if (earlier) {
-    await ctx.clock.sleep(Math.max(0, SETTLING_TIME - Math.abs(ctx.clock.now() - earlier.at)));
-    if (await hasArrived(request, inReplyTo, earlier)) {
-      if (sameWords(earlier.text, text)) return;
-      await record(null);
-      throw new UserError(`“${clip(oneLine(earlier.text), 60)}” was posted after all. Post again to add this one too.`);
-    }
+  if (earlier && (await settle(ctx, request, inReplyTo, earlier))) {
+    if (sameWords(earlier.text, text)) return;
+    await record(null);
+    throw new UserError(`“${clip(oneLine(earlier.text), 60)}” was posted after all. Post again to add this one too.`);
   }
 
   const knownIds = (await ownItems(request, inReplyTo)).map(({ id }) => id);
@@ -84,7 +90,7 @@ async function deliver(ctx, where, text) {
   try {
     await createNote(request, text, inReplyTo);
   } catch (error) {
-    await record(error.wasRejected ? earlier : { ...attempt, at: ctx.clock.now() });
+    await record(error.wasRejected ? null : { ...attempt, at: ctx.clock.now() });
     if (error.wasRejected || !(await hasArrived(request, inReplyTo, attempt).catch(() => false))) throw error;
   }
 }

@@ -1,6 +1,7 @@
 import { addStaffToken } from '../../../src/commands/connect';
 import { fetchPeople, fetchSocialList, fetchThread, readSocialList, setFollowing } from '../../../src/commands/social';
 import { confirmPublicPosting, postNote, readNoteDraft } from '../../../src/commands/socialNotes';
+import { MINUTE } from '../../../src/constants/timing';
 import { accounts } from '../../../src/db/accounts';
 import { REPLIES } from '../../support/faults';
 import { httpTransport } from '../../support/httpTransport';
@@ -137,7 +138,7 @@ describe('access', () => {
 
   test('the service gets only an identity token, which is renewed when it expires', async () => {
     await load('feed');
-    await ctx.clock.sleep(6 * 60 * 1000);
+    await ctx.clock.sleep(6 * MINUTE);
     await post('Later');
     expect(posted()).toHaveLength(1);
     expect(serviceRequests().every(({ headers }) => headers.authorization.startsWith('Bearer '))).toBe(true);
@@ -199,8 +200,27 @@ describe('posting', () => {
     test('that never arrived is sent again, even if the same words were posted before', async () => {
       await post(words, inReplyTo);
       await failToPost('dropRequest');
+      await ctx.clock.sleep(6 * MINUTE);
       await post(words, inReplyTo);
       expect(posted()).toHaveLength(2);
+    });
+
+    test.each([
+      ['while the writer is told to wait', 2],
+      ['after it has been sent again', 6],
+    ])('that lands late, %s, is posted once', async (_when, minutes) => {
+      const late = standIn.landLate(SENDING);
+      await expect(post(words, inReplyTo)).rejects.toThrow('Your words are kept');
+      await ctx.clock.sleep(MINUTE);
+      await expect(post(words, inReplyTo)).rejects.toThrow('try again in 5 minutes');
+      await ctx.clock.sleep((minutes - 1) * MINUTE);
+      const isSent = await post(words, inReplyTo).then(
+        () => true,
+        () => false,
+      );
+      await late.release();
+      if (!isSent) await post(words, inReplyTo);
+      expect(posted()).toHaveLength(1);
     });
 
     test('that was reworded after it arrived is not posted unawares', async () => {
