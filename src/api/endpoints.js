@@ -10,6 +10,7 @@ const ENDPOINTS = {
   IMAGE_UPLOAD: 'images/upload/',
   LINK_PREVIEW: 'oembed/',
   IDENTITIES: 'identities/',
+  POST_SLUG: (title, id) => `${item('slugs/post')(title)}${id}/`,
   STATS: item('stats'),
   // posts, pages, tags, members, tiers, offers, newsletters, users, roles, invites, comments
   COLLECTION: (collection) => `${collection}/`,

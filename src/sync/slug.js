@@ -19,7 +19,8 @@ const slugKey = (text) =>
     .filter(Boolean)
     .join('-');
 
-const isSlugOf = (slug, text) => [slug, slug.replace(/-\d+$/, '')].includes(slugKey(text));
+// Ghost numbers a slug that is taken. A longer number, such as a year, was put there by a person.
+const isSlugOf = (slug, text) => [slug, slug.replace(/-\d{1,3}$/, '')].includes(slugKey(text));
 
 /** The title, else the first words, else the day. */
 export function automaticSlugText({ title, lexical }, createdAt) {
@@ -35,15 +36,23 @@ export function slugSourceOf({ slugSource, base }) {
   return isSlugOf(base.slug, title) ? title : '';
 }
 
+const wasPublished = ({ status, publishedAt }) => status !== 'scheduled' && Boolean(publishedAt);
+
+/** A rename is queued, and the slug was either chosen or spelled by Ghost in a way that `slugKey` cannot follow. */
+export function isSlugInDoubt(record) {
+  const { base, slugSource, write } = record;
+  const isRenamed = 'title' in write.patch && !('slug' in write.patch);
+  return isRenamed && Boolean(base?.title) && !wasPublished(base) && slugSource === null && !slugSourceOf(record);
+}
+
 /** The slug to ask for, if any, and what `slugSource` becomes once the site has it. */
 export function plannedSlug(record, wanted) {
   const { base, write, createdAt } = record;
   const { patch } = write;
   if (patch.slug) return slugKey(patch.slug) === base.slug ? null : { slug: patch.slug, slugSource: '' };
   const source = slugSourceOf(record);
-  const wasPublished = base.status !== 'scheduled' && Boolean(base.publishedAt);
   const isRenamed = 'title' in patch || (!wanted.title && 'lexical' in patch);
-  if (patch.slug !== '' && (!source || wasPublished || !isRenamed)) return null;
+  if (patch.slug !== '' && (!source || wasPublished(base) || !isRenamed)) return null;
   const text = automaticSlugText(wanted, createdAt);
   return slugKey(text) === slugKey(source) || slugKey(text) === base.slug ? null : { slug: text, slugSource: text };
 }

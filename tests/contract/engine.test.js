@@ -53,6 +53,23 @@ describeOnSites('the sync engine', (getSite) => {
     expect((await posts.find(ctx.db, { localId })).thumbnail).toMatch(/^http.*\/content\/images\//);
   });
 
+  test.each([
+    ['follows a new title', {}, true, true],
+    ['stays if someone chose it', { slug: 'chosen' }, true, false],
+    ['stays without a staff token', {}, false, false],
+  ])('the address of a draft with a non-Latin title %s', async (_outcome, fields, isStaff, follows) => {
+    const { api, url, adminKey, staffToken } = getSite();
+    const title = `Привет, мир / 日本語? ${name}`;
+    const draft = await api.make('posts', { title, lexical: body('Words.'), ...fields });
+    await connectAndPull(ctx, { url, adminKey, staffToken: isStaff ? staffToken : undefined });
+    const { localId } = await posts.find(ctx.db, { title });
+    await saveEdits(ctx, { localId, patch: { title: `${name} renamed` } });
+    expect(await send(sendPost, localId)).toMatchObject({
+      title: `${name} renamed`,
+      slug: follows ? `${name}-renamed` : draft.slug,
+    });
+  });
+
   test('publishes a page and updates it', async () => {
     ctx.billing.entitlement = PRO;
     const accountId = await connectAndPull(ctx, getSite());

@@ -44,6 +44,12 @@ export async function findMarked(client, type, uuid) {
   return (await listPage(client, collectionOf(type), params)).items.map(versionFromSite);
 }
 
+/** The slug that Ghost would give the post for its title. Only staff may ask. */
+export async function readTitleSlug(client, { id, title }) {
+  const response = await client.get(ENDPOINTS.POST_SLUG(title, id), { asStaff: true, isOptional: true });
+  return firstItemOf(response, 'slugs').slug;
+}
+
 export async function createDraft(client, type, values) {
   const collection = collectionOf(type);
   const body = { [collection]: [valuesForSite({ ...values, status: 'draft' })] };

@@ -134,6 +134,17 @@ describe('the address', () => {
     expect(blog.onSite()).toMatchObject([{ title, slug, status: 'published' }]);
   });
 
+  test.each([
+    ['my-year-2', 'looking-back'],
+    ['my-year-2026', 'my-year-2026'],
+  ])('%s, of a draft made on the site, is %s after a new title', async (slug, after) => {
+    const blog = await startBlog({ seed: (site) => site.seed('posts', { title: 'My year', slug }) });
+    const [{ localId }] = await blog.rows();
+    await blog.edit(localId, { title: 'Looking back' });
+    await blog.tap(sendPost, localId);
+    expect(blog.onSite()).toMatchObject([{ title: 'Looking back', slug: after }]);
+  });
+
   test('that the writer chose is kept through a new title', async () => {
     const blog = await startBlog();
     const localId = await blog.draft('Low tide', 'Words.', { slug: 'My Walk' });
