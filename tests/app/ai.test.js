@@ -13,6 +13,7 @@ import store from '../../src/store';
 import { sessionChanged } from '../../src/store/sessionSlice';
 import { pickNext } from '../support/app/mediaModules';
 import { phone } from '../support/app/phone';
+import { press } from '../support/app/press';
 import { renderWithKit } from '../support/app/renderWithKit';
 import { startStandIn } from '../support/standIn';
 
@@ -26,7 +27,6 @@ let ctx;
 let post;
 
 const button = (name) => screen.findByRole('button', { name });
-const press = async (name) => fireEvent.press(await button(name));
 
 beforeAll(async () => {
   standIn = await startStandIn();

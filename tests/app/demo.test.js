@@ -17,6 +17,7 @@ import store from '../../src/store';
 import { sessionChanged } from '../../src/store/sessionSlice';
 import { disk, pickNext } from '../support/app/mediaModules';
 import { phone } from '../support/app/phone';
+import { press } from '../support/app/press';
 import { renderWithKit } from '../support/app/renderWithKit';
 import { typeInBody } from '../support/app/webview';
 
@@ -25,8 +26,6 @@ jest.mock('../../assets/demo', () => ({
   __esModule: true,
   default: new Proxy({}, { get: (_target, name) => `file:///bundle/${name}.jpg` }),
 }));
-
-const press = async (name) => fireEvent.press((await screen.findAllByRole('button', { name })).at(-1));
 
 afterAll(async () => (await getRuntime()).engine.stop());
 

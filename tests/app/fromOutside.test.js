@@ -1,4 +1,4 @@
-import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { act, render, screen, waitFor } from '@testing-library/react-native';
 import { Linking, Platform, Settings } from 'react-native';
 
 import App from '../../App';
@@ -12,6 +12,7 @@ import { posts } from '../../src/db/posts';
 import { getRuntime } from '../../src/runtime';
 import { drawnWidgets } from '../support/app/expoModules';
 import { phone } from '../support/app/phone';
+import { press } from '../support/app/press';
 import { editorPage, typeInBody } from '../support/app/webview';
 import { startStandIn } from '../support/standIn';
 
@@ -25,7 +26,6 @@ let standIn;
 let ctx;
 let linkListeners;
 
-const press = async (name) => fireEvent.press((await screen.findAllByRole('button', { name })).at(-1));
 const connect = () => connectSite(ctx, { siteUrl: standIn.url, adminKey: standIn.adminKey });
 const emitShare = (value) => shareModule.emit('onChange', { value: isIos ? JSON.stringify(value) : value });
 const openLink = (url) => act(async () => linkListeners.forEach((listener) => listener({ url })));

@@ -5,13 +5,13 @@ import '../../index';
 import { connectSite } from '../../src/commands/connect';
 import { getRuntime } from '../../src/runtime';
 import { phone } from '../support/app/phone';
+import { press } from '../support/app/press';
 import { startStandIn } from '../support/standIn';
 import { PRO } from '../support/testContext';
 
 let standIn;
 let ctx;
 
-const press = async (name, role = 'button') => fireEvent.press((await screen.findAllByRole(role, { name })).at(-1));
 const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
 
 beforeAll(async () => {

@@ -10,14 +10,13 @@ import { posts } from '../../src/db/posts';
 import { summarize } from '../../src/content';
 import { getRuntime } from '../../src/runtime';
 import { phone } from '../support/app/phone';
+import { press } from '../support/app/press';
 import { editorPage, typeInBody } from '../support/app/webview';
 import { startStandIn } from '../support/standIn';
 
 let standIn;
 let ctx;
 let accountId;
-
-const press = async (name) => fireEvent.press((await screen.findAllByRole('button', { name })).at(-1));
 
 async function storedText() {
   const [row] = await posts.list(ctx.db, { accountId });

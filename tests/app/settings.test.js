@@ -1,4 +1,4 @@
-import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { act, render, screen, waitFor } from '@testing-library/react-native';
 
 import App from '../../App';
 import '../../index';
@@ -7,6 +7,7 @@ import { connectSite } from '../../src/commands/connect';
 import { accounts } from '../../src/db/accounts';
 import { posts } from '../../src/db/posts';
 import { getRuntime } from '../../src/runtime';
+import { press } from '../support/app/press';
 import { typeInBody } from '../support/app/webview';
 import { startStandIn } from '../support/standIn';
 import { PRO } from '../support/testContext';
@@ -22,7 +23,6 @@ jest.mock('../../src/components/sync/SentAnnouncer', () => () => {
 
 let ctx, sites;
 
-const press = async (name, role = 'button') => fireEvent.press((await screen.findAllByRole(role, { name })).at(-1));
 const connect = ({ url, adminKey }) => connectSite(ctx, { siteUrl: url, adminKey });
 
 beforeEach(async () => {

@@ -6,12 +6,10 @@ import { disconnectAccount } from '../../src/commands/accounts';
 import { connectSite } from '../../src/commands/connect';
 import { getRuntime } from '../../src/runtime';
 import { phone } from '../support/app/phone';
+import { press } from '../support/app/press';
 import { startStandIn } from '../support/standIn';
 
 let standIn, ctx, accountId;
-
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
-const openTab = async (name) => fireEvent.press(await screen.findByRole('tab', { name }));
 
 beforeEach(async () => {
   standIn = await startStandIn();
@@ -30,13 +28,12 @@ afterEach(async () => {
 afterAll(() => ctx.engine.stop());
 
 test('a note is confirmed as public and posted once though its answer is lost', async () => {
-  await openTab('Social');
+  await press('Social', 'tab');
   await screen.findByText('No notes yet');
   await fireEvent.changeText(screen.getByLabelText('Your note'), 'Low tide at six');
   standIn.dropReply({ path: 'actions/note' });
-  const posting = press('Post note');
+  await press('Post note');
   await press('Post publicly');
-  await posting;
   await screen.findByText('Low tide at six');
   expect(standIn.site.state.socialPosts).toHaveLength(1);
   expect(screen.getByLabelText('Your note').props.value).toBe('');

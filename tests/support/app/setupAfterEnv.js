@@ -10,9 +10,3 @@ const { warn } = console;
 console.warn = (message, ...rest) => {
   if (!NOISE.test(message)) warn(message, ...rest);
 };
-
-// A closed sheet is removed by a timer once it has slid away, which no test needs to wait for.
-const { error } = console;
-console.error = (message, ...rest) => {
-  if (!(/not wrapped in act/.test(message) && rest[0] === 'OverlayProvider')) error(message, ...rest);
-};
