@@ -85,7 +85,6 @@ export function createEngine(ctx) {
       }
       throw error;
     } finally {
-      puller.pending[type] = null;
       report(accountId, { pulling: null, archive: null });
     }
   }
@@ -95,7 +94,9 @@ export function createEngine(ctx) {
     if (!pullers.has(accountId))
       pullers.set(accountId, { inTurn: pLimit(1), pending: {}, cancelRetry: {}, failures: 0 });
     const puller = pullers.get(accountId);
-    puller.pending[type] ??= puller.inTurn(pullNow, accountId, type, puller);
+    puller.pending[type] ??= puller.inTurn(pullNow, accountId, type, puller).finally(() => {
+      puller.pending[type] = null;
+    });
     return puller.pending[type];
   }
 

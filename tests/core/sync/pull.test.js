@@ -117,3 +117,12 @@ test('a pull does not double a post whose create is unconfirmed', async () => {
   await blog.retry();
   expect(blog.onSite()).toMatchObject([{ status: 'published' }]);
 });
+
+test('a pull that cannot read the database does not spoil later ones', async () => {
+  const blog = await startBlog({ seed: archiveOf(1) });
+  await blog.editOnSite({ title: 'Edited' });
+  jest.spyOn(blog.ctx.db, 'get').mockRejectedValueOnce(new Error('database is locked'));
+  await expect(blog.pull()).rejects.toThrow('locked');
+  await blog.pull();
+  expect(await titles(blog)).toEqual(['Edited']);
+});
