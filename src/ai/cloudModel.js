@@ -1,5 +1,4 @@
-import { create } from 'axios';
-
+import { createPlainClient } from '../api/client';
 import { aiError } from './errors';
 
 const TIMEOUT_MS = 90_000;
@@ -19,14 +18,11 @@ function refusal(provider, key, { status, data }) {
 
 /** A provider's model, on an axios instance that shares nothing with any site's. `transport` is an axios adapter. */
 export function createCloudModel(provider, { key, modelId, transport, baseUrl = provider.baseUrl }) {
-  const http = create({
+  const http = createPlainClient(transport, {
     baseURL: baseUrl,
-    adapter: transport,
     method: 'post',
     timeout: TIMEOUT_MS,
-    withCredentials: false,
     maxRedirects: 0,
-    validateStatus: null,
     transitional: { clarifyTimeoutError: true },
   });
 

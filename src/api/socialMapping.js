@@ -1,5 +1,5 @@
 import { htmlToText } from '../content';
-import { clip, oneLine } from '../utils/text';
+import { abridged, clip, oneLine } from '../utils/text';
 
 // All of this is written by strangers' servers. It is reduced to bounded text, and no address of a picture is kept.
 
@@ -10,11 +10,8 @@ const LONGEST_LINE = 200;
 
 const lineOf = (value) => (typeof value === 'string' ? clip(oneLine(value), LONGEST_LINE) : '');
 
-function textOf(html) {
-  const text = htmlToText(typeof html === 'string' ? html.slice(0, LONGEST_HTML) : '');
-  const start = clip(text, LONGEST_TEXT);
-  return start === text ? text : `${start}…`;
-}
+const textOf = (html) =>
+  abridged(htmlToText(typeof html === 'string' ? html.slice(0, LONGEST_HTML) : ''), LONGEST_TEXT);
 
 export function personOf(account) {
   const handle = lineOf(account?.handle);

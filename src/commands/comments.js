@@ -1,7 +1,8 @@
 import { updateItem } from '../api/services/collectionService';
 import { UserError } from '../utils/errors';
+import { requireStaff, requireStaffSite } from './gates';
 import { cacheItem, fetchList, readList, uncacheItem } from './manage/lists';
-import { explainLack, requireStaff, requireStaffSite } from './staff';
+import { explainLack } from './unavailable';
 
 const whoMay = 'Comments are moderated by the Owner, Administrators and Super Editors.';
 const missing = 'This site cannot list its comments. That takes a recent Ghost 6.';

@@ -36,6 +36,21 @@ export async function requireAccount(ctx, accountId, { pro, write } = {}, sql = 
 /** `requireAccount`, and then the account's connection: `{ account, client, transport }`. */
 export const requireSite = async (ctx, accountId, needs) => ctx.sites.of(await requireAccount(ctx, accountId, needs));
 
+/** `requireAccount`, for an account that has a staff token. */
+export async function requireStaff(ctx, accountId, needs) {
+  const account = await requireAccount(ctx, accountId, needs);
+  if (!account.staffTokenRef)
+    throw new UserError('This needs a staff token. Add one in Settings.', { code: 'unavailable' });
+  return account;
+}
+
+export const requireStaffSite = async (ctx, accountId, needs) =>
+  ctx.sites.of(await requireStaff(ctx, accountId, needs));
+
+export async function requireDemo(ctx, accountId) {
+  if (!(await requireAccount(ctx, accountId)).isDemo) throw new UserError('That works only in the demo.');
+}
+
 export const requireWritablePost = (ctx, { accountId, type }, sql, pro) =>
   requireAccount(ctx, accountId, { write: true, pro: type === 'page' ? 'Editing pages' : pro }, sql);
 

@@ -11,11 +11,11 @@ export const readHistory = ({ db }, { localId }) => listVersions(db, localId);
 
 export const readVersion = ({ db }, { versionId }) => versions.find(db, { id: versionId });
 
-/** Puts the post as it is stored into its History for good, before something replaces its text. */
-export const keepVersion = (ctx, { localId, reason = 'ai' }) =>
+/** Puts the post as it is stored into its History for good, before an AI edit replaces its text. */
+export const keepVersion = (ctx, { localId }) =>
   ctx.db.write(async (tx) => {
     const record = await loadRecord(tx, localId);
-    if (record) await addVersion(tx, record, currentVersion(record), reason, ctx.clock.now());
+    if (record) await addVersion(tx, record, currentVersion(record), 'ai', ctx.clock.now());
   });
 
 /**

@@ -15,14 +15,15 @@ function withStatusAsShown(record, { siteUrl }) {
 
 /** The post and its op are stored in one transaction; the engine is told only afterwards. */
 async function queue(ctx, localId, asked, pro) {
-  let moved;
-  const change = (record, tx, account) => {
-    ({ moved } = hashtagsOf(record));
-    return withQueuedWrite(ctx, tx, withStatusAsShown(record, account), asked);
+  let hashtags;
+  const change = (stored, tx, account) => {
+    const shown = withStatusAsShown(stored, account);
+    hashtags = hashtagsOf(shown);
+    return withQueuedWrite(ctx, tx, shown, asked, hashtags);
   };
   const record = await changePost(ctx, localId, change, pro);
   ctx.engine.wake();
-  return { queued: Boolean(record?.write), notice: record?.notice ?? null, moved };
+  return { queued: Boolean(record?.write), notice: record?.notice ?? null, moved: hashtags.moved };
 }
 
 /** Save draft and Update: sends the post as it now is, and leaves its status and date alone. */

@@ -31,10 +31,9 @@ export function withOp(record, patch, asked, now) {
 }
 
 /** Queues the post as it now is: hashtags become tags, and those that end the post leave its body. */
-export async function withQueuedWrite(ctx, tx, record, asked) {
+export async function withQueuedWrite(ctx, tx, record, asked, { lexical, tags } = hashtagsOf(record)) {
   const now = ctx.clock.now();
   const typed = currentVersion(record);
-  const { lexical, tags } = hashtagsOf(record);
   const fromHashtags = effectivePatch(typed, { lexical, tags: tags.map((name) => ({ name, on: true })) });
   const tapped = mergePatches(record.edits, fromHashtags);
   if (record.base && !record.write && !asked && isEmpty(tapped)) return record;

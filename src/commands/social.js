@@ -9,9 +9,8 @@ import {
 import { socialItems } from '../db/socialItems';
 import { UserError } from '../utils/errors';
 import { oneLine } from '../utils/text';
-import { requireAccount } from './gates';
+import { requireAccount, requireStaff } from './gates';
 import { requireSocial } from './socialAccess';
-import { requireStaff } from './staff';
 
 const LISTS = { feed: readFeed, replies: readReplies };
 const MOST_EMPTY_PAGES = 10;

@@ -1,8 +1,9 @@
 import { readSettings } from '../api/services/siteService';
 import { readOwnAccount } from '../api/services/socialService';
 import { createSocialClient } from '../api/socialClient';
+import { requireStaffSite } from './gates';
 import { isPlainHttp, isPrivate } from './siteAddress';
-import { explainLack, requireStaffSite, unavailable } from './staff';
+import { explainLack, unavailable } from './unavailable';
 
 const SWITCHED_OFF =
   'It is switched off for this site. Ghost offers it, under Network, to public sites that have a domain of their own.';

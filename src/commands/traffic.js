@@ -1,8 +1,9 @@
-import { readSettings } from '../api/services/siteService';
-import { readMemberCounts, readPostViews, readSiteVersion, readTopContent } from '../api/services/trafficService';
+import { readSettings, readSiteVersion } from '../api/services/siteService';
+import { readMemberCounts, readPostViews, readTopContent } from '../api/services/trafficService';
 import { DAY } from '../constants/timing';
 import { accounts } from '../db/accounts';
-import { explainLack, requireStaffSite } from './staff';
+import { requireStaffSite } from './gates';
+import { explainLack } from './unavailable';
 
 const TOP_ROWS = 10;
 const DATE_PARTS = { year: 'numeric', month: '2-digit', day: '2-digit' };

@@ -1,3 +1,4 @@
+import { abridged, countOf, oneLine } from '../utils/text';
 import { editableText, withEditedText } from './cardText';
 import { CARD_TYPES } from './cardTypes';
 import { childrenOf, kindOf, stringOf } from './nodes';
@@ -6,21 +7,12 @@ import { hostOf } from './urls';
 
 const HINT_LENGTH = 140;
 
-function shortened(text) {
-  const letters = [
-    ...text
-      .slice(0, HINT_LENGTH * 8)
-      .replace(/\s+/g, ' ')
-      .trim(),
-  ];
-  return letters.length > HINT_LENGTH ? `${letters.slice(0, HINT_LENGTH).join('').trimEnd()}…` : letters.join('');
-}
+const shortened = (text) => abridged(oneLine(text.slice(0, HINT_LENGTH * 8)), HINT_LENGTH);
 
 function hintOf(node, { names = [], about = '' }) {
   if (node.type === 'image') return stringOf(node.alt);
   if (node.type === 'gallery') {
-    const count = node.images?.length ?? 0;
-    return [`${count} ${count === 1 ? 'image' : 'images'}`, textOf(node)].filter(Boolean).join(' · ');
+    return [countOf(node.images?.length ?? 0, 'image'), textOf(node)].filter(Boolean).join(' · ');
   }
   if (node.type === 'bookmark') return valueAt(node, 'metadata.title') || stringOf(node.url);
   return textOf(node) || names.map((path) => valueAt(node, path)).find(Boolean) || about;

@@ -1,3 +1,4 @@
+import { nameKey } from '../utils/text';
 import { parseBody, withBlocks } from './body';
 import { childrenOf } from './nodes';
 import { OPAQUE, keepStart, proseOf, withoutCharacters } from './prose';
@@ -6,8 +7,6 @@ const MAX_LENGTH = 50;
 const HASHTAG =
   /(^|[\s([{<"'“‘„‚«‹¿¡（「『【〈《、。])#([\p{L}\p{N}_-](?:[\p{L}\p{M}\p{N}_-]|[\u200c\u200d](?=\p{L}))*)/gu;
 const URL_IN_TEXT = /(?::\/\/|\bwww\.)\S+/g;
-
-const keyOf = (name) => name.normalize('NFC').toLowerCase();
 
 function hashtagsIn(prose) {
   if (!prose.includes('#')) return [];
@@ -25,14 +24,14 @@ const namesIn = (body) => childrenOf(body?.root).flatMap((block) => hashtagsIn(p
 
 function distinct(names) {
   const seen = new Set();
-  return names.filter((name) => !seen.has(keyOf(name)) && seen.add(keyOf(name)));
+  return names.filter((name) => !seen.has(nameKey(name)) && seen.add(nameKey(name)));
 }
 
 /** How many more times each hashtag occurs now than it did before. */
 function surplusOf(names, previousLexical) {
   const surplus = new Map();
   const count = (list, step) =>
-    list.forEach((name) => surplus.set(keyOf(name), (surplus.get(keyOf(name)) ?? 0) + step));
+    list.forEach((name) => surplus.set(nameKey(name), (surplus.get(nameKey(name)) ?? 0) + step));
   count(names, 1);
   if (names.length) count(namesIn(parseBody(previousLexical)), -1);
   return surplus;
@@ -42,7 +41,7 @@ function findAdded(lexical, previousLexical) {
   const body = lexical?.includes('#') ? parseBody(lexical) : null;
   const names = namesIn(body);
   const surplus = surplusOf(names, previousLexical);
-  return { body, surplus, tags: distinct(names).filter((name) => surplus.get(keyOf(name)) > 0) };
+  return { body, surplus, tags: distinct(names).filter((name) => surplus.get(nameKey(name)) > 0) };
 }
 
 /** The names, without #, of the hashtags that the writer added since `previousLexical`. */
@@ -53,7 +52,7 @@ function closingRun(prose, surplus) {
   const run = [];
   let edge = prose.trimEnd().length;
   for (const hashtag of hashtagsIn(prose).reverse()) {
-    const key = keyOf(hashtag.name);
+    const key = nameKey(hashtag.name);
     const standsAlone = hashtag.start === 0 || /[\s、。]/.test(prose[hashtag.start - 1]);
     if (!standsAlone || !(surplus.get(key) > 0) || /\n|[^\s,、]/.test(prose.slice(hashtag.end, edge))) break;
     surplus.set(key, surplus.get(key) - 1);
@@ -83,11 +82,11 @@ export function takeHashtags(lexical, previousLexical) {
   const { body, surplus, tags } = findAdded(lexical, previousLexical);
   const line = tags.length ? finalLineOf(body.root.children, surplus) : null;
   if (!line?.run.length) return { lexical, tags, moved: [] };
-  const leaving = new Set(line.run.map(({ name }) => keyOf(name)));
+  const leaving = new Set(line.run.map(({ name }) => nameKey(name)));
   return {
     lexical: withBlocks(body, endingAt(body.root.children, line, line.run[0].start)),
     tags,
-    moved: tags.filter((name) => leaving.has(keyOf(name))),
+    moved: tags.filter((name) => leaving.has(nameKey(name))),
   };
 }
 
@@ -97,8 +96,8 @@ export function takeHashtags(lexical, previousLexical) {
  */
 export function withoutHashtag(lexical, name, previousLexical) {
   const { body, surplus } = findAdded(lexical, previousLexical);
-  const isTarget = (hashtag) => keyOf(hashtag.name) === keyOf(name);
-  let left = surplus.get(keyOf(name));
+  const isTarget = (hashtag) => nameKey(hashtag.name) === nameKey(name);
+  let left = surplus.get(nameKey(name));
   if (!(left > 0)) return lexical;
 
   let blocks = body.root.children;

@@ -1,17 +1,16 @@
 import { dequal } from 'dequal';
 
-import { keepEntries } from '../utils/collections';
+import { keepEntries, without } from '../utils/collections';
+import { nameKey } from '../utils/text';
 import { sameValue, VALUE_FIELDS } from './postFields';
 
 // A patch holds only the fields that the writer changed. Its `tags` is a list of { name, on }.
 
-const tagKey = (text) => text.normalize('NFC').toLowerCase();
-
-export const isTagNamed = (tag, name) => tagKey(tag.name) === tagKey(name) || tag.slug === tagKey(name);
+export const isTagNamed = (tag, name) => nameKey(tag.name) === nameKey(name) || tag.slug === nameKey(name);
 
 /** A match by name beats a match by slug. */
 export const findTag = (tags, name) =>
-  tags.find((tag) => tagKey(tag.name) === tagKey(name)) ?? tags.find((tag) => isTagNamed(tag, name));
+  tags.find((tag) => nameKey(tag.name) === nameKey(name)) ?? tags.find((tag) => isTagNamed(tag, name));
 
 export function applyTagChanges(tags, changes = []) {
   return changes.reduce((list, { name, on }) => {
@@ -34,10 +33,7 @@ export function mergePatches(older, newer) {
   return merged;
 }
 
-function withTags(patch, tags) {
-  const { tags: _replaced, ...rest } = patch;
-  return tags.length ? { ...rest, tags } : rest;
-}
+const withTags = (patch, tags) => ({ ...without(patch, 'tags'), ...(tags.length > 0 && { tags }) });
 
 /** The part of `patch` that would change `version`. */
 export function effectivePatch(version, patch, siteUrl) {

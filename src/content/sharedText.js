@@ -1,3 +1,4 @@
+import { abridged } from '../utils/text';
 import { bookmarkNode } from './nodes';
 import { cleanText, linkedText, paragraphsFrom, quoteFrom } from './plainText';
 import { httpUrl, safeUrl } from './urls';
@@ -36,7 +37,7 @@ export function readSharedText({ text: sharedText, url: sharedUrl, title }) {
   const isTextAnAddress = NOT_A_PAGE.test(typedText) && !typedText.includes('\n');
   const url = httpUrl(safeUrl(typedUrl));
   const refused = (typedUrl && !url && typedUrl) || (isTextAnAddress && typedText);
-  const problem = refused ? `Only web pages can become link cards, and “${refused.slice(0, 40)}” is not one.` : null;
+  const problem = refused ? `Only web pages can become link cards, and “${abridged(refused, 40)}” is not one.` : null;
 
   const text = isTextAnAddress || typedText === typedUrl ? '' : typedText;
   const split = splitSource(text);

@@ -1,6 +1,6 @@
 import { effectivePatch } from '../content/patch';
 import { queuedVersion } from '../content/postRecord';
-import { isEmpty, keepEntries } from '../utils/collections';
+import { isEmpty, keepEntries, without } from '../utils/collections';
 import { footerWithout, hasMarker } from './marker';
 import { lateScheduleError, planStatus } from './planStatus';
 import { plannedSlug } from './slug';
@@ -8,8 +8,6 @@ import { tagsToSend } from './tags';
 
 // A change to these alone may leave updated_at where it was, and a stale copy of it may be accepted.
 const UNGUARDED = ['tags', 'featureImageAlt', 'featureImageCaption', 'emailOnly', 'authors', 'slug'];
-
-const without = (object, ...names) => keepEntries(object, (_value, name) => !names.includes(name));
 
 /** A trailing space stores the same body, yet counts as a change: it moves updated_at and makes a stale copy collide. */
 function guardedBody(values, storedBody) {

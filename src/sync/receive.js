@@ -2,7 +2,7 @@ import { effectivePatch, mergePatches, patchBetween } from '../content/patch';
 import { BLANK_FIELDS, isLive } from '../content/postFields';
 import { currentVersion, latestSiteVersion, queuedVersion } from '../content/postRecord';
 import { READY } from '../db/outbox';
-import { isEmpty, keepEntries } from '../utils/collections';
+import { isEmpty, keepEntries, without } from '../utils/collections';
 import { findClashes, sentStatusExplains } from './clashes';
 import { hasMarker } from './marker';
 import { slugSourceOf, writeBehindSlug } from './slug';
@@ -48,7 +48,7 @@ function rebasedWrite(write, site, slugWrite) {
   return {
     ...write,
     ...(write.state === 'conflict' && READY),
-    patch: slugArrived ? keepEntries(write.patch, (_value, name) => name !== 'slug') : write.patch,
+    patch: slugArrived ? without(write.patch, 'slug') : write.patch,
     intent: write.intent?.viaDraft && !isLive(site.status) ? { ...write.intent, viaDraft: false } : write.intent,
   };
 }

@@ -7,4 +7,6 @@ export function chunksOf(items, size) {
 export const keepEntries = (object, keep) =>
   Object.fromEntries(Object.entries(object).filter(([key, value]) => keep(value, key)));
 
+export const without = (object, ...keys) => keepEntries(object, (_value, key) => !keys.includes(key));
+
 export const isEmpty = (object) => Object.keys(object).length === 0;

@@ -6,7 +6,7 @@ import { deleteItem, firstItemOf, listAll, listPage, readItem, updateItem } from
 
 // `type` is 'post' or 'page'. Posts come back as versions (postMapping.js).
 
-const collectionOf = (type) => `${type}s`;
+export const collectionOf = (type) => `${type}s`;
 const formats = 'lexical,mobiledoc';
 
 export async function listPosts(client, type, params) {

@@ -1,5 +1,6 @@
 import { titleFromSite } from '../postMapping';
 import { readItem } from './collectionService';
+import { collectionOf } from './postService';
 
 const params = { include: 'post_revisions,post_revisions.author' };
 
@@ -21,7 +22,7 @@ const revisionFromSite = (revision) => ({
 
 /** Newest first. `type` is 'post' or 'page'. */
 export async function listRevisions(client, type, id) {
-  const { post_revisions: revisions = [] } = await readItem(client, `${type}s`, id, { params });
+  const { post_revisions: revisions = [] } = await readItem(client, collectionOf(type), id, { params });
   return revisions
     .filter((revision) => revision.lexical)
     .map(revisionFromSite)

@@ -49,3 +49,11 @@ export async function readStaffUser(client) {
 
 export const readSettings = async (client) =>
   Object.fromEntries(itemsOf(await client.get(ENDPOINTS.SETTINGS), 'settings').map(({ key, value }) => [key, value]));
+
+export async function readSiteVersion(client) {
+  const { status, data } = await client.get(ENDPOINTS.SITE);
+  if (typeof data.site?.version !== 'string') throw new SiteError('intercepted', { status });
+  return data.site.version;
+}
+
+export const readConfig = async (client) => (await client.get(ENDPOINTS.CONFIG)).data.config ?? {};

@@ -1,13 +1,7 @@
 import ENDPOINTS from '../endpoints';
-import { itemsOf, SiteError } from '../siteError';
+import { itemsOf } from '../siteError';
 
 const readStats = (client, route, params) => client.get(ENDPOINTS.STATS(route), { params, asStaff: true });
-
-export async function readSiteVersion(client) {
-  const { status, data } = await client.get(ENDPOINTS.SITE);
-  if (typeof data.site?.version !== 'string') throw new SiteError('intercepted', { status });
-  return data.site.version;
-}
 
 /** `range` is `{ date_from, date_to, timezone }`. */
 export async function readTopContent(client, range) {

@@ -1,4 +1,4 @@
-import { oneLine } from '../../utils/text';
+import { nameKey, oneLine } from '../../utils/text';
 import { plainDigits, readPrice } from './prices';
 
 /*
@@ -18,7 +18,7 @@ export const textOrNull = (typed) => typed.trim() || null;
 
 export const linesOf = (typed) => typed.split('\n').map(oneLine).filter(Boolean);
 
-export const sameName = (a, b) => oneLine(a ?? '').toLowerCase() === oneLine(b ?? '').toLowerCase();
+export const sameName = (a, b) => nameKey(oneLine(a ?? '')) === nameKey(oneLine(b ?? ''));
 
 export const namesText = (named = []) => named.map(({ name }) => name).join(', ');
 
@@ -28,7 +28,7 @@ export function namesFrom(typed, known = []) {
   const whole = known.map(({ name }) => name).filter((name) => name.includes(',') && typed.includes(name));
   const rest = whole.reduce((text, name) => text.replace(name, ''), typed);
   const names = [...whole, ...linesOf(rest.replace(/[,，、]/g, '\n'))];
-  return [...new Map(names.map((name) => [name.toLowerCase(), { name }])).values()];
+  return [...new Map(names.map((name) => [nameKey(name), { name }])).values()];
 }
 
 export const optionsOf = (items) => items.map(({ id, name }) => ({ value: id, label: name }));

@@ -1,5 +1,4 @@
-import { readConfig } from '../../api/services/configService';
-import { readSettings } from '../../api/services/siteService';
+import { readConfig, readSettings } from '../../api/services/siteService';
 
 const MAIL_SETTINGS = ['mailgun_api_key', 'mailgun_domain', 'mailgun_base_url'];
 

@@ -1,0 +1,3 @@
+export { credentialRefs, removeCredentials, storeCredentials } from './keychain';
+export { parseCredential, parseCredentials } from './parse';
+export { NOT_A_STAFF_TOKEN, proveCredential, proveCredentials } from './prove';
