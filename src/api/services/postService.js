@@ -6,7 +6,7 @@ import { deleteItem, firstItemOf, listAll, listPage, readItem, updateItem } from
 
 // `type` is 'post' or 'page'. Posts come back as versions (postMapping.js).
 
-const collectionOf = (type) => `${type}s`;
+export const collectionOf = (type) => `${type}s`;
 const formats = 'lexical,mobiledoc';
 
 export async function listPosts(client, type, params) {
@@ -42,6 +42,12 @@ export async function readPost(client, type, id) {
 export async function findMarked(client, type, uuid) {
   const params = { filter: `codeinjection_foot:~${quoted(uuid)}`, formats, order: 'id asc' };
   return (await listPage(client, collectionOf(type), params)).items.map(versionFromSite);
+}
+
+/** The slug that Ghost would give the post for its title. Only staff may ask. */
+export async function readTitleSlug(client, { id, title }) {
+  const response = await client.get(ENDPOINTS.POST_SLUG(title, id), { asStaff: true, isOptional: true });
+  return firstItemOf(response, 'slugs').slug;
 }
 
 export async function createDraft(client, type, values) {

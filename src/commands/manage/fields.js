@@ -1,12 +1,13 @@
-import { oneLine } from '../../utils/text';
+import { nameKey, oneLine } from '../../utils/text';
 import { plainDigits, readPrice } from './prices';
 
 /*
  * A form field is `{ name, label, type, hint, required, max, options, locked, check(value) }`. Its type is text
- * (the default), lines, verbatim, email, price, count, switch, choice or choices.
+ * (the default), lines, verbatim, email, price (with `currency`), count (with `range`), switch, choice or choices.
+ * `dependsOn` names another field whose change makes this one's value mean something else.
  */
 
-export const isEmailAddress = (text) => /^[^\s@,;<>]+@[^\s@,;<>.]+(\.[^\s@,;<>.]+)+$/.test(text);
+const isEmailAddress = (text) => /^[^\s@,;<>]+@[^\s@,;<>.]+(\.[^\s@,;<>.]+)+$/.test(text);
 
 /** The address alone, also when it was copied as "Ada <ada@example.com>" or as a mailto link. */
 export const emailOf = (typed) => (/<([^<>]*)>\s*$/.exec(typed)?.[1] ?? typed).trim().replace(/^mailto:/i, '');
@@ -17,7 +18,7 @@ export const textOrNull = (typed) => typed.trim() || null;
 
 export const linesOf = (typed) => typed.split('\n').map(oneLine).filter(Boolean);
 
-export const sameName = (a, b) => oneLine(a ?? '').toLowerCase() === oneLine(b ?? '').toLowerCase();
+export const sameName = (a, b) => nameKey(oneLine(a ?? '')) === nameKey(oneLine(b ?? ''));
 
 export const namesText = (named = []) => named.map(({ name }) => name).join(', ');
 
@@ -27,7 +28,7 @@ export function namesFrom(typed, known = []) {
   const whole = known.map(({ name }) => name).filter((name) => name.includes(',') && typed.includes(name));
   const rest = whole.reduce((text, name) => text.replace(name, ''), typed);
   const names = [...whole, ...linesOf(rest.replace(/[,，、]/g, '\n'))];
-  return [...new Map(names.map((name) => [name.toLowerCase(), { name }])).values()];
+  return [...new Map(names.map((name) => [nameKey(name), { name }])).values()];
 }
 
 export const optionsOf = (items) => items.map(({ id, name }) => ({ value: id, label: name }));
@@ -36,7 +37,7 @@ export const choicesOf = (labels) => Object.entries(labels).map(([value, label])
 
 const TYPE_CHECKS = {
   email: (text) => (isEmailAddress(emailOf(text)) ? undefined : 'Type an address such as ada@example.com.'),
-  price: (text) => readPrice(text).problem,
+  price: (text, { currency }) => readPrice(text, currency).problem,
   count(text, { range: [least, most] }) {
     const count = countFrom(text);
     const isInRange = Number.isInteger(count) && count >= least && count <= most;
