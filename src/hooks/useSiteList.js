@@ -21,7 +21,8 @@ export default function useSiteList(source, { accountId, search = '' }) {
   const { limit, next, ...status } = progress.key === key ? progress : FRESH;
   const latestFetch = useRef(null);
 
-  const query = useCallback((ctx, args) => readList(ctx, { ...args, source }), [source]);
+  const [memory] = useState({});
+  const query = useCallback((ctx, args) => readList(ctx, { ...args, source, memory }), [source, memory]);
   const args = accountId ? { accountId, kind: source.kind, search, limit } : null;
   const cache = useRead(query, args, [source.local?.table ?? 'resources']);
   const { reload } = cache;

@@ -60,10 +60,11 @@ export async function cachedItem(ctx, { accountId, source, id }) {
 }
 
 /** The cached items, in order. Needs no network. */
-export async function readList(ctx, { accountId, source, search, limit }) {
+export async function readList(ctx, { accountId, source, search, limit, memory }) {
   await requireAccount(ctx, accountId, { pro: source.pro });
   if (source.local) return source.local.list(ctx.db, accountId);
-  return listResources(ctx.db, { accountId, kind: source.kind, search: foldText(phraseOf(search)), limit });
+  const list = { accountId, kind: source.kind, search: foldText(phraseOf(search)), limit };
+  return ctx.db.read((sql) => listResources(sql, list, memory));
 }
 
 async function fetchWhole(site, source) {

@@ -85,3 +85,15 @@ test('the number of recipients is unknown offline', async () => {
   line.isDown = true;
   expect(await count()).toBeNull();
 });
+
+test('a further page keeps the items already read, and an edit replaces only its own', async () => {
+  const { manage } = await withMembers(150);
+  const memory = {};
+  const { next } = await manage.fetch('members');
+  const first = await manage.cached('members', { memory });
+  await manage.fetch('members', { after: next });
+  await manage.edit('members', first[3].id, { name: 'Ada' });
+  const all = await manage.cached('members', { memory });
+  expect(all).toEqual(await manage.cached('members'));
+  expect(first.filter((member, index) => member !== all[index])).toEqual([first[3]]);
+});
