@@ -3,11 +3,10 @@ import { plainDigits, readPrice } from './prices';
 
 /*
  * A form field is `{ name, label, type, hint, required, max, options, locked, check(value) }`. Its type is text
- * (the default), lines, verbatim, email, price (with `currency`), count (with `range`), switch, choice or choices.
- * `dependsOn` names another field whose change makes this one's value mean something else.
+ * (the default), lines, verbatim, email, price, count, switch, choice or choices.
  */
 
-const isEmailAddress = (text) => /^[^\s@,;<>]+@[^\s@,;<>.]+(\.[^\s@,;<>.]+)+$/.test(text);
+export const isEmailAddress = (text) => /^[^\s@,;<>]+@[^\s@,;<>.]+(\.[^\s@,;<>.]+)+$/.test(text);
 
 /** The address alone, also when it was copied as "Ada <ada@example.com>" or as a mailto link. */
 export const emailOf = (typed) => (/<([^<>]*)>\s*$/.exec(typed)?.[1] ?? typed).trim().replace(/^mailto:/i, '');
@@ -37,7 +36,7 @@ export const choicesOf = (labels) => Object.entries(labels).map(([value, label])
 
 const TYPE_CHECKS = {
   email: (text) => (isEmailAddress(emailOf(text)) ? undefined : 'Type an address such as ada@example.com.'),
-  price: (text, { currency }) => readPrice(text, currency).problem,
+  price: (text) => readPrice(text).problem,
   count(text, { range: [least, most] }) {
     const count = countFrom(text);
     const isInRange = Number.isInteger(count) && count >= least && count <= most;

@@ -13,9 +13,8 @@ export const routeOf = (source, form) => source.routeOf?.(form) ?? { collection:
 /** What is wrong, by field. A value that the site already holds is never wrong. */
 export function problemsWith(source, form, values) {
   const held = form.item && source.valuesOf(form);
-  const isChanged = (name) => values[name] !== held?.[name];
   const problems = fieldsOf(source, form, values)
-    .filter(({ name, dependsOn }) => isChanged(name) || isChanged(dependsOn))
+    .filter(({ name }) => values[name] !== held?.[name])
     .map((field) => [field.name, problemWith(field, values[field.name])]);
   return Object.fromEntries(problems.filter(([, problem]) => problem));
 }

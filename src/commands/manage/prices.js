@@ -1,17 +1,9 @@
-// Ghost hands a stored price to Stripe as it is, so an amount here is in the unit that Stripe charges in.
-const IN_WHOLE_UNITS = 'BIF CLP DJF GNF JPY KMF KRW MGA PYG RWF VND VUV XAF XOF XPF'.split(' ');
-const IN_THOUSANDTHS = 'BHD JOD KWD OMR TND'.split(' ');
+// Ghost shows every price as hundredths, and hands the same number to Stripe, which counts these currencies in whole
+// units or thousandths. The site would show one price and charge another, so Ghost's own admin leaves them out too.
+const NOT_IN_HUNDREDTHS = 'BIF CLP DJF GNF JPY KMF KRW MGA PYG RWF UGX VND VUV XAF XOF XPF BHD JOD KWD OMR TND';
 
-const HIGHEST_AMOUNT = 99999999;
-const CURRENCY_MARK = /^(?:[A-Z]{3}|\p{Sc})|(?:[A-Z]{3}|\p{Sc}|[円원])$/gu;
-
-export const currencyCode = (typed) => typed.trim().toUpperCase();
-
-function decimalsOf(currency) {
-  const code = currencyCode(currency);
-  if (IN_WHOLE_UNITS.includes(code)) return 0;
-  return IN_THOUSANDTHS.includes(code) ? 3 : 2;
-}
+const HIGHEST_PRICE = 99999999;
+const CURRENCY_MARK = /^(?:[A-Z]{3}|\p{Sc})|(?:[A-Z]{3}|\p{Sc})$/gu;
 
 /** Wide and Arabic digits and separators, as some keypads type them, become the plain ones. */
 export const plainDigits = (text) =>
@@ -24,39 +16,29 @@ export const plainDigits = (text) =>
 const isGrouped = (whole, decimalMark) =>
   /^[1-9]\d{0,2}([.,])(?:\d{2,3}\1)*\d{3}$/.test(whole) && !whole.includes(decimalMark);
 
-/** Stripe takes thousandths only in tens, so their last zero is neither shown nor typed. */
-export function priceText(amount, currency) {
-  const decimals = decimalsOf(currency);
-  return (amount / 10 ** decimals).toFixed(decimals).replace(/(\.\d\d)0$/, '$1');
-}
-
-export const priceLabel = (amount, currency) => `${priceText(amount, currency)} ${currencyCode(currency)}`;
-
-/** `{ amount }` in the currency's smallest unit, or `{ problem }`. */
-export function readPrice(typed, currency) {
-  const decimals = decimalsOf(currency);
+/** `{ amount }` in hundredths, or `{ problem }`. */
+export function readPrice(typed) {
   const text = plainDigits(typed).replace(CURRENCY_MARK, '');
-  if (decimals && /^[1-9]\d{0,2}[.,]\d{3}$/.test(text)) {
+  if (/^[1-9]\d{0,2}[.,]\d{3}$/.test(text)) {
     return { problem: `${text} can be read in two ways. Use no thousands separator, and at most two decimals.` };
   }
   const [, whole = text, decimalMark, fraction = ''] = /^(.*)([.,])(\d{0,2})$/.exec(text) ?? [];
   if (!/\d/.test(text) || !(/^\d*$/.test(whole) || isGrouped(whole, decimalMark))) {
-    return { problem: `Type a price such as ${decimals ? '4.99 or 4,99' : '500'}.` };
+    return { problem: 'Type a price such as 4.99 or 4,99.' };
   }
-  if (!decimals && Number(fraction)) return { problem: `A price in ${currencyCode(currency)} has no decimals.` };
-  const amount = Number(whole.replace(/\D/g, '') + fraction.padEnd(decimals, '0').slice(0, decimals));
+  const amount = Number(whole.replace(/\D/g, '') + fraction.padEnd(2, '0'));
   if (amount === 0) return { problem: 'The price must be more than 0.' };
-  if (amount > HIGHEST_AMOUNT) return { problem: `The price must be under ${(HIGHEST_AMOUNT + 1) / 10 ** decimals}.` };
-  return { amount };
+  return amount > HIGHEST_PRICE ? { problem: 'The price can be at most 999999.99.' } : { amount };
 }
 
-export const currencyProblem = (typed) =>
-  /^[A-Z]{3}$/.test(currencyCode(typed)) ? undefined : 'Type a three-letter code, such as USD or EUR.';
+export const priceText = (amount) => (amount / 100).toFixed(2);
 
-/** Ghost's own pages divide every amount by 100, whatever its currency. */
-export function displayWarning(currency) {
-  const decimals = decimalsOf(currency);
-  if (decimals === 2) return undefined;
-  const shown = `${5 * 10 ** decimals} ${currencyCode(currency)}`;
-  return `Members pay what you type, but Ghost shows this currency wrongly: 500 appears on your site as ${shown}.`;
+export const priceLabel = (amount, currency) => `${priceText(amount)} ${currency.toUpperCase()}`;
+
+export function currencyProblem(typed) {
+  const code = typed.trim().toUpperCase();
+  if (!/^[A-Z]{3}$/.test(code)) return 'Type a three-letter code, such as USD or EUR.';
+  return NOT_IN_HUNDREDTHS.includes(code)
+    ? `Ghost counts prices in hundredths and payments in ${code} do not, so members would be charged a different amount.`
+    : undefined;
 }

@@ -91,11 +91,9 @@ test.each([
   expect(line.writes).toEqual([]);
 });
 
-test("a change of currency reads a tier's prices again", async () => {
-  const { id } = site.seed('tiers', { name: 'Tokyo', currency: 'USD', monthly_price: 499, yearly_price: 5000 });
-  expect(await refusalOf(manage.edit('tiers', id, { currency: 'JPY' }))).toEqual({
-    monthly_price: 'A price in JPY has no decimals.',
-  });
-  await manage.edit('tiers', id, { currency: 'JPY', monthly_price: '5' });
-  expect(site.state.tiers.at(-1)).toMatchObject({ currency: 'JPY', monthly_price: 5, yearly_price: 50 });
+test('a tier in yen can be renamed, but not repriced', async () => {
+  const { id } = site.seed('tiers', { name: 'Yen', currency: 'JPY', monthly_price: 500, yearly_price: 5000 });
+  await manage.edit('tiers', id, { name: 'Tokyo' });
+  expect((await refusalOf(manage.edit('tiers', id, { monthly_price: '600' }))).monthly_price).toMatch(/JPY/);
+  expect(site.state.tiers.at(-1)).toMatchObject({ name: 'Tokyo', monthly_price: 500 });
 });

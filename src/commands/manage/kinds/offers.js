@@ -1,6 +1,6 @@
 import { countOf, oneLine } from '../../../utils/text';
 import { choicesOf, countFrom, optionsOf } from '../fields';
-import { displayWarning, priceLabel, readPrice } from '../prices';
+import { currencyProblem, priceLabel, readPrice } from '../prices';
 import { paymentWarning } from '../siteSetup';
 import { archiveAction, ARCHIVED, archivedLast, BY_STATUS } from './archiving';
 import { tiersOnSale } from './tiers';
@@ -11,7 +11,6 @@ const DURATIONS = { once: 'First payment', forever: 'Forever', repeating: 'Sever
 
 const isArchived = (offer) => offer.status === 'archived';
 const tierFor = (lists, values) => lists.tiers.find((tier) => tier.id === values.tier);
-const currencyFor = (lists, values) => tierFor(lists, values)?.currency ?? '';
 
 function termsOf({ type, amount, currency, cadence, duration, duration_in_months: months, tier }) {
   const plan = `${tier?.name ?? 'any tier'}, ${CADENCES[cadence].toLowerCase()}`;
@@ -24,7 +23,7 @@ function discountProblem(typed, tier, cadence) {
   if (!tier) return undefined;
   const price = tier[`${cadence}ly_price`];
   const tooMuch = `That is more than the tier's price of ${priceLabel(price, tier.currency)}.`;
-  return readPrice(typed, tier.currency).amount > price ? tooMuch : undefined;
+  return currencyProblem(tier.currency) ?? (readPrice(typed).amount > price ? tooMuch : undefined);
 }
 
 function termFields({ lists }, values) {
@@ -38,8 +37,7 @@ function termFields({ lists }, values) {
       name: 'discount',
       label: 'Discount',
       type: 'price',
-      currency: currencyFor(lists, values),
-      hint: tier && `In ${tier.currency}, like the tier. ${displayWarning(tier.currency) ?? ''}`.trim(),
+      hint: tier && `In ${tier.currency}, like the tier.`,
       check: (typed) => discountProblem(typed, tier, cadence),
     },
   };
@@ -57,12 +55,11 @@ function termFields({ lists }, values) {
 
 function termsForSite({ lists }, values) {
   const { type, cadence } = values;
-  const currency = currencyFor(lists, values);
   const duration = type === 'trial' ? 'trial' : values.duration;
   const amounts = {
     percent: { amount: countFrom(values.percent) },
     trial: { amount: countFrom(values.days) },
-    fixed: { amount: readPrice(values.discount, currency).amount, currency },
+    fixed: { amount: readPrice(values.discount).amount, currency: tierFor(lists, values)?.currency },
   };
   const months = duration === 'repeating' && { duration_in_months: countFrom(values.months) };
   return { tier: { id: values.tier }, type, cadence, duration, ...amounts[type], ...months };

@@ -1,6 +1,6 @@
 import { oneLine } from '../../../utils/text';
 import { countFrom, linesOf, textOrNull } from '../fields';
-import { currencyCode, currencyProblem, displayWarning, priceLabel, priceText, readPrice } from '../prices';
+import { currencyProblem, priceLabel, priceText, readPrice } from '../prices';
 import { paymentWarning } from '../siteSetup';
 import { archiveAction, ARCHIVED, archivedLast } from './archiving';
 
@@ -11,16 +11,9 @@ const isFree = (tier) => tier?.type === 'free';
 export const tiersOnSale = (tiers) => tiers.filter((tier) => tier.active && !isFree(tier));
 
 function priceFields({ currency }) {
-  const price = { type: 'price', required: true, currency, dependsOn: 'currency' };
+  const price = { type: 'price', required: true, check: () => currencyProblem(currency) };
   return [
-    {
-      name: 'currency',
-      label: 'Currency',
-      type: 'verbatim',
-      required: true,
-      hint: displayWarning(currency),
-      check: currencyProblem,
-    },
+    { name: 'currency', label: 'Currency', type: 'verbatim', required: true, check: currencyProblem },
     { ...price, name: 'monthly_price', label: 'Monthly price' },
     { ...price, name: 'yearly_price', label: 'Yearly price' },
     { name: 'trial_days', label: 'Free trial days', type: 'count', range: [0, 730] },
@@ -41,7 +34,7 @@ export default {
     title: tier.name,
     subtitle: isFree(tier)
       ? 'No charge'
-      : `${priceLabel(tier.monthly_price, tier.currency)} a month, ${priceText(tier.yearly_price, tier.currency)} a year`,
+      : `${priceLabel(tier.monthly_price, tier.currency)} a month, ${priceText(tier.yearly_price)} a year`,
     chip: !tier.active && ARCHIVED,
   }),
 
@@ -65,8 +58,8 @@ export default {
     name: item?.name ?? '',
     description: item?.description ?? '',
     currency: ((item ?? tiersOnSale(lists.tiers)[0])?.currency ?? 'USD').toUpperCase(),
-    monthly_price: item?.monthly_price ? priceText(item.monthly_price, item.currency) : '',
-    yearly_price: item?.yearly_price ? priceText(item.yearly_price, item.currency) : '',
+    monthly_price: item?.monthly_price ? priceText(item.monthly_price) : '',
+    yearly_price: item?.yearly_price ? priceText(item.yearly_price) : '',
     trial_days: String(item?.trial_days ?? 0),
     benefits: item?.benefits?.join('\n') ?? '',
     isOffered: item?.visibility !== 'none',
@@ -77,9 +70,9 @@ export default {
     benefits: linesOf(values.benefits),
     visibility: values.isOffered ? 'public' : 'none',
     ...(!isFree(item) && {
-      currency: currencyCode(values.currency),
-      monthly_price: readPrice(values.monthly_price, values.currency).amount,
-      yearly_price: readPrice(values.yearly_price, values.currency).amount,
+      currency: values.currency.trim().toUpperCase(),
+      monthly_price: readPrice(values.monthly_price).amount,
+      yearly_price: readPrice(values.yearly_price).amount,
       trial_days: countFrom(values.trial_days),
     }),
   }),
