@@ -1,6 +1,14 @@
 import { createSlice } from '@reduxjs/toolkit';
 
-const QUIET = { problem: null, activeOpId: null, activePostId: null, progress: null, pulling: null, archive: null };
+const QUIET = {
+  problem: null,
+  activeOpId: null,
+  activePostId: null,
+  progress: null,
+  pulling: null,
+  pullFailure: null,
+  archive: null,
+};
 
 const syncSlice = createSlice({
   name: 'sync',
@@ -17,7 +25,10 @@ const syncSlice = createSlice({
 
 export const { connectionChanged, syncReported } = syncSlice.actions;
 
-/** `problem` is why the site cannot be used just now; `archive` is `{ done, total }` during a first pull. */
+/**
+ * `problem` is why the site cannot be used just now; `archive` is `{ done, total }` during a first pull;
+ * `pullFailure` is why the last pull stopped.
+ */
 export const selectSync = (state, accountId) => state.sync.byAccount[accountId] ?? QUIET;
 
 export const selectIsOffline = (state, account) =>

@@ -70,14 +70,20 @@ export function createEngine(ctx) {
     const account = await accounts.find(ctx.db, { id: accountId });
     if (!account || isStopped) return;
     puller.cancelRetry[type]?.();
-    report(accountId, { pulling: type });
+    report(accountId, { pulling: type, pullFailure: null });
     try {
-      await pull(ctx, await ctx.sites.of(account), type, (archive) => report(accountId, { archive }));
+      await pull(ctx, await ctx.sites.of(account), type, {
+        report: (archive) => report(accountId, { archive }),
+        failures: puller.failures,
+      });
       puller.failures = 0;
       // It may have found a spare draft to clear up.
       wake();
     } catch (error) {
       if (!(error instanceof UserError)) ctx.reportError(error);
+      report(accountId, {
+        pullFailure: error instanceof UserError ? error.message : 'Something went wrong in the app.',
+      });
       if (error.isTemporary && error.kind !== 'credential') {
         puller.failures += 1;
         const wait = Math.max(retryDelay(puller.failures), error.retryAfterMs ?? 0);

@@ -14,18 +14,23 @@ const NEWEST_FIRST = 'updated_at desc,id desc';
 /** An imported post may be dated far ahead; taking that as "seen up to" would hide every real change. */
 const newestDateOf = (items, now) => items.find((item) => Date.parse(item.updatedAt) < now + DAY)?.updatedAt;
 
-async function pullEverything(ctx, site, state, report) {
-  const { accountId, type } = state;
-  const { items, total } = await listPosts(site.client, type, { order: NEWEST_FIRST, limit: FIRST_SCREENFUL });
+async function pullScreenful(ctx, site, state, report) {
+  const { items, total } = await listPosts(site.client, state.type, { order: NEWEST_FIRST, limit: FIRST_SCREENFUL });
   const now = ctx.clock.now();
   const changedSince = state.changedSince ?? newestDateOf(items, now) ?? new Date(0).toISOString();
   const started = { ...state, changedSince, sweptAt: now };
-  const firstScreen = storePulled(ctx, site.account, type, items, (tx) => pulls.insert(tx, [started], 'REPLACE'));
   report({ done: items.length, total });
-  await Promise.all([firstScreen, total > items.length && pullArchive(ctx, site, started, total, report)]);
+  await storePulled(ctx, site.account, state.type, items, (tx) => pulls.insert(tx, [started], 'REPLACE'));
+  return { started, total, isEverything: total <= items.length };
+}
+
+async function pullEverything(ctx, site, state, { report, failures }) {
+  const { accountId, type } = state;
+  const screenful = pullScreenful(ctx, site, state, report);
+  await pullArchive(ctx, site, state, { screenful, report, failures });
   await ctx.db.write((tx) => pulls.update(tx, { accountId, type }, { archiveDone: true }));
   report(null);
-  return started;
+  return (await screenful).started;
 }
 
 async function pullChanges(ctx, { account, client }, { accountId, type, changedSince }) {
@@ -43,13 +48,16 @@ async function pullChanges(ctx, { account, client }, { accountId, type, changedS
   }
 }
 
-/** Brings an account's posts, or its pages, up to date. With nothing new it costs two requests. */
-export async function pull(ctx, site, type, report) {
+/**
+ * Brings an account's posts, or its pages, up to date. With nothing new it costs two requests.
+ * `run` is `{ report, failures }`: where progress goes, and how many pulls in a row have failed.
+ */
+export async function pull(ctx, site, type, run) {
   const where = { accountId: site.account.id, type };
   // They guard against listings already on their way, and pulls of one account never overlap.
   await ctx.db.write((tx) => tombstones.remove(tx, { accountId: where.accountId }));
   let state = (await pulls.find(ctx.db, where)) ?? where;
-  if (!state.archiveDone) state = await pullEverything(ctx, site, state, report);
+  if (!state.archiveDone) state = await pullEverything(ctx, site, state, run);
 
   const [total] = await Promise.all([countPosts(site.client, type), pullChanges(ctx, site, state)]);
   const now = ctx.clock.now();

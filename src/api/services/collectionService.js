@@ -34,7 +34,7 @@ export async function inParallel(inputs, task) {
   return results;
 }
 
-export const pageNumbers = (from, to) => Array.from({ length: Math.max(0, to - from + 1) }, (_, index) => from + index);
+const pageNumbers = (from, to) => Array.from({ length: Math.max(0, to - from + 1) }, (_, index) => from + index);
 
 export async function listAll(client, collection, params, config) {
   const fetchPage = (page) => listPage(client, collection, { ...params, page }, config);
