@@ -14,12 +14,12 @@ export default function usePostList(view) {
   const [extended, setExtended] = useState(null);
   if (extended && extended.viewKey !== viewKey) setExtended(null);
   const limit = extended?.viewKey === viewKey ? extended.limit : FIRST_PAGE;
-  const { data, previous, error, isLoading, reload } = useRead(reader, { view, limit }, ['posts']);
+  const { data, previous, error, reload } = useRead(reader, { view, limit }, ['posts']);
 
   const extend = useCallback(
     (list) => list.hasMore && setExtended({ viewKey: JSON.stringify(list.view), limit: list.rows.length + LATER_PAGE }),
     [],
   );
 
-  return { list: data ?? previous, error, isLoading, reload, extend };
+  return { list: data ?? previous, error, reload, extend };
 }

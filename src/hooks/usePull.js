@@ -3,6 +3,7 @@ import { useSelector } from 'react-redux';
 
 import { hasWholeArchive, refreshPosts } from '../commands/timeline';
 import { selectSync } from '../store/syncSlice';
+import useAccount from './useAccount';
 import useAction from './useAction';
 import useRead from './useRead';
 
@@ -21,9 +22,11 @@ export function useRefresh(accountId, type) {
   return { refresh, isRefreshing: isBusy, pullDown, isPulledDown };
 }
 
-/** How far the first download has come. `isComplete` is undefined until the database has said. */
+/** How the first download stands. `isComplete` is undefined until the database has said; `failure` is why it stopped. */
 export function useFirstPull(accountId, type) {
   const { data: isComplete } = useRead(hasWholeArchive, { accountId, type }, ['pulls']);
-  const isPulling = useSelector((state) => selectSync(state, accountId).pulling === type);
-  return { isComplete, isRunning: isPulling && isComplete === false };
+  const { account } = useAccount();
+  const pullFailure = useSelector((state) => selectSync(state, accountId).pullFailure);
+  const failure = account?.needsReconnect ? 'Reconnect to the site to get them.' : pullFailure;
+  return { isComplete, failure: isComplete === false ? failure : null };
 }

@@ -9,18 +9,18 @@ import { posts } from '../../src/db/posts';
 import { getRuntime } from '../../src/runtime';
 import { phone } from '../support/app/phone';
 import { typeInBody } from '../support/app/webview';
+import { press } from '../support/app/press';
 import { startStandIn } from '../support/standIn';
 
 let standIn;
 let ctx;
 
-const press = async (name) => fireEvent.press((await screen.findAllByRole('button', { name })).at(-1));
 const pressBack = () => act(async () => phone.pressBack());
 
 beforeAll(async () => {
   standIn = await startStandIn();
   ctx = await getRuntime();
-  await connectSite(ctx, { siteUrl: standIn.url, adminKey: standIn.adminKey });
+  await ctx.engine.pull(await connectSite(ctx, { siteUrl: standIn.url, adminKey: standIn.adminKey }));
 });
 
 afterAll(async () => {

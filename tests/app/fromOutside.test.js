@@ -27,7 +27,12 @@ let standIn;
 let ctx;
 let linkListeners;
 
-const connect = () => connectSite(ctx, { siteUrl: standIn.url, adminKey: standIn.adminKey });
+async function connect() {
+  const accountId = await connectSite(ctx, { siteUrl: standIn.url, adminKey: standIn.adminKey });
+  await ctx.engine.pull(accountId);
+  return accountId;
+}
+
 const emitShare = (value) => shareModule.emit('onChange', { value: isIos ? JSON.stringify(value) : value });
 const openLink = (url) => act(async () => linkListeners.forEach((listener) => listener({ url })));
 

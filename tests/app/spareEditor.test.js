@@ -9,13 +9,12 @@ import { bodyFrom, paragraphsFrom, summarize } from '../../src/content';
 import { posts } from '../../src/db/posts';
 import { getRuntime } from '../../src/runtime';
 import { editorPage, sparePage, typeInBody } from '../support/app/webview';
+import { press } from '../support/app/press';
 import { startStandIn } from '../support/standIn';
 
 let standIn;
 let ctx;
 let accountId;
-
-const press = async (name) => fireEvent.press((await screen.findAllByRole('button', { name })).at(-1));
 
 async function awaitSpare() {
   await waitFor(() => expect(sparePage()).toBeDefined());

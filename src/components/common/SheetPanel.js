@@ -78,7 +78,7 @@ export default function SheetPanel({ title, onClose, onTop, leaving, children })
       >
         <BottomSheetScrollView ref={scroller} keyboardShouldPersistTaps="handled">
           <View className="flex-row items-center gap-2 pb-1 pl-5 pr-2">
-            <AppText ref={titleRef} variant="heading" numberOfLines={2} className="flex-1 text-lg">
+            <AppText ref={titleRef} variant="heading" numberOfLines={4} className="flex-1 text-lg">
               {title}
             </AppText>
             <IconButton icon="close" label="Close" tone="muted" onPress={() => onClose()} />

@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { ScrollView, View } from 'react-native';
 
+import { readOnlyNotice } from '../../commands/gates';
 import useAccount from '../../hooks/useAccount';
 import usePostList from '../../hooks/usePostList';
-import { useFirstPull } from '../../hooks/usePull';
+import { useFirstPull, useRefresh } from '../../hooks/usePull';
 import { EmptyState, ErrorState, Fab, Skeleton } from '../common';
 import { isNarrowed } from './postLabels';
 import PostRows, { ROOM_FOR_FAB } from './PostRows';
@@ -20,34 +21,37 @@ export default function PostList({ accountId, type = 'post', search = '', filter
   const navigation = useNavigation();
   const { isLocked } = useAccount();
   const view = { accountId, type, search: search.trim(), filters, sort };
-  const { list, error, isLoading, reload, extend } = usePostList(view);
+  const { list, error, reload, extend } = usePostList(view);
   const firstPull = useFirstPull(accountId, type);
+  const { refresh } = useRefresh(accountId, type);
   const refreshControl = usePullToRefresh(view);
 
   const create = {
     label: `New ${type}`,
     onPress: () =>
       isLocked
-        ? navigation.navigate('Upgrade', { reason: 'This blog is read-only without Pro.' })
+        ? navigation.navigate('Upgrade', { reason: readOnlyNotice() })
         : navigation.navigate('Editor', type === 'page' ? { type } : {}),
   };
 
-  const isSettled = list && !isLoading && firstPull.isComplete !== undefined && !firstPull.isRunning;
-  const isBlank = isSettled && !error && !list.rows.length && !isNarrowed(view);
+  const isKnown = list && (list.rows.length > 0 || firstPull.isComplete !== undefined);
+  const isBlank = isKnown && firstPull.isComplete && !error && !list.rows.length && !isNarrowed(list.view);
 
   function withoutRows() {
     if (error) return <ErrorState message={error.message} onRetry={reload} />;
-    if (list && isNarrowed(view)) {
+    if (list && isNarrowed(list.view)) {
       const message = firstPull.isComplete
         ? 'Try fewer words or fewer filters.'
         : `Some ${type}s have not been downloaded yet.`;
       const action = onClear && { label: 'Clear search and filters', kind: 'outlined', onPress: onClear };
       return <EmptyState icon="search-outline" title="Nothing matches" message={message} action={action} />;
     }
+    if (firstPull.failure) {
+      const message = `${firstPull.failure} You can write in the meantime.`;
+      return <ErrorState title={`The site's ${type}s are not here yet`} message={message} onRetry={refresh} />;
+    }
     if (!isBlank) return <Skeleton rows={5} className="px-4 pt-3" />;
-    const message = firstPull.isComplete
-      ? 'Whatever you write is saved on this phone first, online or not.'
-      : `The site's ${type}s have not been downloaded yet. You can start writing now.`;
+    const message = 'Whatever you write is saved on this phone first, online or not.';
     return <EmptyState icon="create-outline" title={`No ${type}s yet`} message={message} action={create} />;
   }
 
@@ -61,7 +65,7 @@ export default function PostList({ accountId, type = 'post', search = '', filter
           {withoutRows()}
         </ScrollView>
       )}
-      {isBlank ? null : <Fab {...create} />}
+      {(isKnown || error) && !isBlank ? <Fab {...create} /> : null}
     </View>
   );
 }

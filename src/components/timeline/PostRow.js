@@ -3,6 +3,7 @@ import { Pressable, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { labelOf } from '../../content/postFields';
+import useIsCramped from '../../hooks/useIsCramped';
 import { selectSync } from '../../store/syncSlice';
 import { countOf } from '../../utils/text';
 import { AppText, Card, Chip, IconButton } from '../common';
@@ -20,6 +21,7 @@ function iconOf({ thumbnail, type, title }) {
 /** The card, its menu and its badge are three buttons side by side. `onOpen(screen, post)` follows two of them. */
 function PostRow({ post, onOpen, onMenu }) {
   const isUploading = useSelector((state) => selectSync(state, post.accountId).activePostId === post.localId);
+  const isCramped = useIsCramped();
   const badge = badgeOf(post, isUploading);
   const quietBadge = badge?.screen ? null : badge;
   const { match } = post;
@@ -30,7 +32,7 @@ function PostRow({ post, onOpen, onMenu }) {
   return (
     <Card padded={false} testID="post-row" className="mx-4 mb-3">
       <Pressable role="button" onPress={() => onOpen('Editor', post)} className="flex-row gap-3 p-3 active:opacity-60">
-        <PostImage src={post.thumbnail} icon={iconOf(post)} className="h-[72px] w-[72px]" />
+        {isCramped ? null : <PostImage src={post.thumbnail} icon={iconOf(post)} className="h-[72px] w-[72px]" />}
         <View className="flex-1 justify-center gap-1.5">
           <AppText variant="strong" numberOfLines={2} className="pr-7 font-body-bold">
             {match ? <MarkedText pieces={match.label} /> : label}

@@ -49,7 +49,13 @@ export default function TimelineScreen({ navigation }) {
   const header = (
     <Header
       title={account.name}
-      left={account.emoji ? <AppText className="pr-1 text-2xl">{account.emoji}</AppText> : null}
+      left={
+        account.emoji ? (
+          <AppText allowFontScaling={false} className="pr-1 text-2xl">
+            {account.emoji}
+          </AppText>
+        ) : null
+      }
       right={
         <>
           {isStaff ? (

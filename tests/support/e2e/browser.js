@@ -52,6 +52,7 @@ export async function connect(page, site, { staff = false } = {}) {
   if (staff) await field(page, 'Staff token').fill(site.staffToken);
   await tap(page, 'Connect');
   await button(page, 'New post').first().waitFor();
+  await page.getByTestId('post-row').or(page.getByText('No posts yet')).first().waitFor();
 }
 
 export async function exploreDemo(page) {

@@ -2,7 +2,7 @@ import { button, connect, openApp, tap } from './browser';
 import { eventually } from './checks';
 import { admin, site, unique } from './site';
 
-export const editorFrame = (page) => page.frameLocator('iframe[title="Editor"]');
+const editorFrame = (page) => page.frameLocator('iframe[title="Editor"]');
 
 export const postBody = (page) => editorFrame(page).getByRole('textbox', { name: 'Post body' });
 

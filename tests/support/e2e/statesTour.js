@@ -30,7 +30,7 @@ async function setup({ page, stop }, standIn) {
   await field(page, 'Admin API key').fill(standIn.adminKey);
   await field(page, 'Staff token').fill(standIn.staffToken);
   await tap(page, 'Connect');
-  await stop('Timeline, failed', 'have not been downloaded yet');
+  await stop('Timeline, failed', 'posts are not here yet');
   standIn.clearFaults();
   const pull = standIn.hold({ path: BODIES });
   await tap(page, 'Refresh');
