@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Platform, ScrollView, View } from 'react-native';
+import { Platform, ScrollView, useWindowDimensions, View } from 'react-native';
 import { fonts } from '../../../styles';
 import FormatButton from './FormatButton';
 import usePageEvent from './usePageEvent';
@@ -11,11 +11,21 @@ const SLANTED = { fontFamily: fonts.medium, fontSize: 19, transform: [{ skewX: '
 const STRUCK = { fontFamily: fonts.medium, fontSize: 19, textDecorationLine: 'line-through' };
 const QUOTE_MARK = { fontFamily: fonts.bold, fontSize: 34, lineHeight: 44, paddingTop: 14 };
 
+const BUTTON_WIDTH = 44;
+const TAKEN_WIDTH = 2 * BUTTON_WIDTH + 9;
+
+// Spreads the buttons so that the last in view is cut in half, which shows that the row scrolls.
+function gapFor(screenWidth) {
+  const room = screenWidth - TAKEN_WIDTH - BUTTON_WIDTH / 2;
+  return room / Math.floor(room / BUTTON_WIDTH) - BUTTON_WIDTH;
+}
+
 // In a browser, pressing a button would take the focus, and the caret with it, from the page.
 const keepCaret = (event) => event.preventDefault();
 
 export default function FormatRow({ session, isPageReady, addingImages, onImage, onLink, onLinkCard, onAiEdit }) {
   const [active, setActive] = useState({});
+  const { width } = useWindowDimensions();
   usePageEvent(session, 'formats', setActive);
 
   // The buttons can do nothing until the page is up, and drawing them first would hold the text back.
@@ -27,7 +37,7 @@ export default function FormatRow({ session, isPageReady, addingImages, onImage,
   return (
     <View role="toolbar" aria-label="Formatting" className="flex-row bg-bar py-1" onMouseDown={keepCaret}>
       <ScrollView horizontal keyboardShouldPersistTaps="always" showsHorizontalScrollIndicator={false}>
-        <View className="flex-row px-1">
+        <View className="flex-row px-1" style={{ gap: gapFor(width) }}>
           <FormatButton
             label="Add image"
             icon={addingImages ? 'hourglass-outline' : 'image-outline'}
