@@ -1,14 +1,14 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
 
-import useGuardedClose from './useGuardedClose';
+import useAskBeforeClosing from './useAskBeforeClosing';
 
 /** Leaving the screen while `isDirty` asks first. The function returned leaves without asking. */
 export default function useAskBeforeLeaving(isDirty) {
   const navigation = useNavigation();
   const isReleased = useRef(false);
   const heldAction = useRef(null);
-  const askThen = useGuardedClose(true, () => navigation.dispatch(heldAction.current));
+  const askThen = useAskBeforeClosing(true, () => navigation.dispatch(heldAction.current));
 
   usePreventRemove(isDirty, ({ data }) => {
     heldAction.current = data.action;

@@ -13,5 +13,3 @@ export const lineHeights = { xs: 16, sm: 19, base: 22, lg: 24, xl: 27, '2xl': 31
 
 // Bars never scroll away, so their text follows the system's size only this far.
 export const BAR_TEXT_LIMIT = 1.3;
-
-export const writing = { fontSize: 17, lineHeight: 1.7 };

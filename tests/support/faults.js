@@ -22,7 +22,7 @@ export const REPLIES = {
 };
 
 /** Ghost lets browsers call it from loopback origins only, and exposes no extra header to them. */
-export function corsHeaders({ origin, 'access-control-request-headers': asked }) {
+function corsHeaders({ origin, 'access-control-request-headers': asked }) {
   if (!/^https?:\/\/(localhost|127\.0\.0\.1)(:\d+)?$/.test(origin)) return {};
   const preflight = {
     'access-control-allow-methods': 'GET,HEAD,PUT,PATCH,POST,DELETE',

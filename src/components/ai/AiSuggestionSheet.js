@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { AppText, Button, Notice, Sheet, TextField } from '../common';
-import useGuardedClose from '../../hooks/useGuardedClose';
+import useAskBeforeClosing from '../../hooks/useAskBeforeClosing';
 import useIsCramped from '../../hooks/useIsCramped';
 import SuggestionStatus from './SuggestionStatus';
 
@@ -33,7 +33,7 @@ export default function AiSuggestionSheet({
   const [isKeeping, setIsKeeping] = useState(false);
   const suggested = request.answer?.text;
   const text = edited ?? suggested;
-  const close = useGuardedClose(text !== suggested, onClose);
+  const close = useAskBeforeClosing(text !== suggested, onClose);
 
   const [pair, half] = useIsCramped() ? ['gap-2', ''] : ['flex-row gap-2', 'flex-1'];
 

@@ -3,7 +3,7 @@ import { useForm } from 'react-hook-form';
 import { removeCloudKey, saveCloudAccess } from '../../commands/aiSettings';
 import useAction from '../../hooks/useAction';
 import { Button, FormField, Sheet } from '../common';
-import useGuardedClose from '../../hooks/useGuardedClose';
+import useAskBeforeClosing from '../../hooks/useAskBeforeClosing';
 
 export default function CloudKeySheet({ cloud, onSaved, onClose }) {
   const { id: provider, name, hasKey, modelId, defaultModelId } = cloud;
@@ -11,7 +11,7 @@ export default function CloudKeySheet({ cloud, onSaved, onClose }) {
   const { control, handleSubmit, setError, formState } = useForm({
     defaultValues: { key: '', modelId: modelId === defaultModelId ? '' : modelId },
   });
-  const close = useGuardedClose(formState.isDirty, onClose);
+  const close = useAskBeforeClosing(formState.isDirty, onClose);
 
   const save = handleSubmit(async (values) => {
     if ((await attempt(saveCloudAccess, { provider, ...values }, { setError })).ok) onSaved();

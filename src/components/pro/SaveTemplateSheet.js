@@ -8,7 +8,7 @@ import useAction from '../../hooks/useAction';
 import useFeedback from '../../hooks/useFeedback';
 import { countOf } from '../../utils/text';
 import { Button, FormField, Sheet } from '../common';
-import useGuardedClose from '../../hooks/useGuardedClose';
+import useAskBeforeClosing from '../../hooks/useAskBeforeClosing';
 import ProPrompt from './ProPrompt';
 
 const NAME_RULES = { validate: (name) => problemWith(TEMPLATE_NAME, name) };
@@ -31,7 +31,7 @@ function OpenSheet({ onClose, accountId, getFields }) {
   const { attempt } = useAction();
   const { toast, ask } = useFeedback();
   const { control, handleSubmit, setError, formState } = useForm({ defaultValues: { name: '' } });
-  const close = useGuardedClose(formState.isDirty, onClose);
+  const close = useAskBeforeClosing(formState.isDirty, onClose);
 
   const submit = handleSubmit(async ({ name }) => {
     const save = async (ctx, { replace }) => saveTemplate(ctx, { accountId, name, replace, fields: await getFields() });

@@ -4,14 +4,14 @@ import { addStaffToken, removeStaffToken } from '../../commands/connect';
 import useAction from '../../hooks/useAction';
 import useFeedback from '../../hooks/useFeedback';
 import { AppText, Button, Sheet } from '../common';
-import useGuardedClose from '../../hooks/useGuardedClose';
+import useAskBeforeClosing from '../../hooks/useAskBeforeClosing';
 import CredentialField from '../setup/CredentialField';
 
 export default function StaffTokenSheet({ account, onClose }) {
   const { toast } = useFeedback();
   const { attempt, isBusy } = useAction();
   const { control, handleSubmit, setError, formState } = useForm({ defaultValues: { staffToken: '' } });
-  const close = useGuardedClose(formState.isDirty, onClose);
+  const close = useAskBeforeClosing(formState.isDirty, onClose);
 
   async function run(command, form, message) {
     const { ok } = await attempt(command, { accountId: account.id, ...form }, { setError });

@@ -1,5 +1,5 @@
-export const JPEG = { format: 'jpeg', extension: 'jpg', mime: 'image/jpeg' };
-export const PNG = { format: 'png', extension: 'png', mime: 'image/png' };
+const JPEG = { format: 'jpeg', extension: 'jpg', mime: 'image/jpeg' };
+const PNG = { format: 'png', extension: 'png', mime: 'image/png' };
 export const GIF = { format: 'gif', extension: 'gif', mime: 'image/gif' };
 
 const SIGNATURES = {

@@ -2,13 +2,13 @@ import { useForm } from 'react-hook-form';
 import { safeUrl } from '../../../content';
 import { Button, Sheet } from '../../common';
 import AddressField from './AddressField';
-import useGuardedClose from '../../../hooks/useGuardedClose';
+import useAskBeforeClosing from '../../../hooks/useAskBeforeClosing';
 
 const isWebAddress = (typed) => Boolean(safeUrl(typed)?.startsWith('http'));
 
 export default function LinkCardSheet({ onSave, onClose }) {
   const { control, handleSubmit, formState } = useForm({ defaultValues: { url: '' } });
-  const close = useGuardedClose(formState.isDirty, onClose);
+  const close = useAskBeforeClosing(formState.isDirty, onClose);
   const save = handleSubmit(({ url }) => onSave(safeUrl(url)));
 
   return (

@@ -1,11 +1,11 @@
 import { useForm } from 'react-hook-form';
 import { Button, FormField, Sheet } from '../../common';
 import AddressField, { linkAddress } from './AddressField';
-import useGuardedClose from '../../../hooks/useGuardedClose';
+import useAskBeforeClosing from '../../../hooks/useAskBeforeClosing';
 
 export default function LinkSheet({ link, onSave, onRemove, onClose }) {
   const { control, handleSubmit, formState } = useForm({ defaultValues: { url: link.url, text: '' } });
-  const close = useGuardedClose(formState.isDirty, onClose);
+  const close = useAskBeforeClosing(formState.isDirty, onClose);
   const save = handleSubmit(({ url, text }) => onSave({ url: linkAddress(url), text: text.trim() }));
 
   return (

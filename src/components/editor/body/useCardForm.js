@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { cardFields, withCardFields } from '../../../content';
-import useGuardedClose from '../../../hooks/useGuardedClose';
+import useAskBeforeClosing from '../../../hooks/useAskBeforeClosing';
 
 // A form over the parts of a card that can be edited as text.
 export default function useCardForm(node, { onSave, onClose }) {
@@ -18,6 +18,6 @@ export default function useCardForm(node, { onSave, onClose }) {
     edited,
     fill: (name, text) => setValue(name, text, { shouldDirty: true }),
     save: () => (isDirty ? onSave(edited()) : onClose()),
-    close: useGuardedClose(isDirty, onClose),
+    close: useAskBeforeClosing(isDirty, onClose),
   };
 }

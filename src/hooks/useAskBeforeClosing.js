@@ -1,7 +1,7 @@
 import useFeedback from './useFeedback';
 
 // Closing a sheet that holds typed text asks first.
-export default function useGuardedClose(isDirty, onClose) {
+export default function useAskBeforeClosing(isDirty, onClose) {
   const { ask } = useFeedback();
   return async () => {
     if (!isDirty) return onClose();

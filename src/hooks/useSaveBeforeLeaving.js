@@ -25,7 +25,7 @@ const STILL_QUEUED = {
 };
 
 /** Saves the open post as the writer leaves the screen or the app, and stops them leaving if that fails. */
-export default function useLeaveGuard(localId, copy) {
+export default function useSaveBeforeLeaving(localId, copy) {
   const navigation = useNavigation();
   const { attempt } = useAction();
   const { ask } = useFeedback();
