@@ -1,4 +1,16 @@
-import { admin, appUrl, button, connect, expectAccessible, openApp, postRow, site, unique } from '../support/e2e';
+import {
+  admin,
+  appUrl,
+  button,
+  connect,
+  eventually,
+  expectAccessible,
+  openApp,
+  postRow,
+  site,
+  tap,
+  unique,
+} from '../support/e2e';
 import { expectBody, lexicalOf, paragraph, postBody } from '../support/e2e/editor';
 
 test.each(['light', 'dark'])('a first launch in %s mode shows Setup and contacts nobody', async (colorScheme) => {
@@ -39,4 +51,25 @@ test('a post opens in the editor that was kept ready, with the theme of the mome
   await expectBody(page, '<p>Slack water at noon</p>');
   expect(await spare.isVisible()).toBe(true);
   expect(await postBody(page).evaluate((body) => getComputedStyle(body).colorScheme)).toBe('dark');
+});
+
+test("the browser's Back saves and closes the post, and leaves an empty editor ready", async () => {
+  const page = await openApp();
+  await connect(page, site);
+  const frame = page.locator('iframe[title="Editor"]');
+  const words = [unique('Ebb'), unique('Flood')];
+  for (const typed of words) {
+    await frame.waitFor({ state: 'attached' });
+    await tap(page, 'New post');
+    await postBody(page).click();
+    await page.keyboard.insertText(typed);
+    await expectBody(page, `<p>${typed}</p>`);
+    await page.goBack();
+    await postRow(page, typed).waitFor();
+    await eventually(async () => expect(await frame.contentFrame().locator('#content').innerHTML()).toBe(''), {
+      timeout: 10_000,
+    });
+  }
+  await postRow(page, words[0]).click();
+  await expectBody(page, `<p>${words[0]}</p>`);
 });

@@ -83,7 +83,7 @@ async function conflict({ page, open, stop, visit }) {
   await tap(page, 'Back');
 }
 
-async function statsAndSocial({ page, open, stop, visit }) {
+async function statsAndSocial({ page, stop, visit }) {
   await openTab(page, 'Stats');
   await see(page, 'Writing in the middle of the river');
   await stop('Stats', '18 members');
@@ -93,7 +93,8 @@ async function statsAndSocial({ page, open, stop, visit }) {
   await field(page, 'Your note').fill('Flat calm at noon');
   await visit('Post note', 'This is public', 'Cancel');
   await visit('People', 'Unfollow', 'Back');
-  await open('Reply');
+  // One that is in view, since scrolling recycles the rows under the pointer.
+  await page.getByTestId('note').filter({ hasText: 'A spoonbill' }).getByRole('button').click();
   await stop('Thread', 'Write a reply');
   await visit('Write a reply', 'Your reply');
   await tap(page, 'Back');
