@@ -138,3 +138,19 @@ test('the demo outlives its tab, and is reset and removed from Settings', async 
   await field(page, 'Site URL').waitFor();
   expect(await banner(page).count()).toBe(0);
 });
+
+test('the whole timeline can be scrolled through after a start on another screen', async () => {
+  const page = await openApp();
+  await exploreDemo(page);
+  await page.getByLabel('First download').waitFor({ state: 'detached' });
+  await page.goto('/outbox');
+  await page.getByTestId('post-row').first().waitFor({ state: 'attached' });
+  await tap(page, 'Back');
+  const seen = new Set();
+  await page.mouse.move(195, 500);
+  await eventually(async () => {
+    await page.mouse.wheel(0, 400);
+    for (const row of await page.getByTestId('post-row').allTextContents()) seen.add(row);
+    expect(seen.size).toBeGreaterThan(20);
+  });
+});

@@ -56,8 +56,7 @@ function PostRows({ list, onEndReached }) {
         data={rows}
         keyExtractor={keyOf}
         renderItem={renderItem}
-        // A hidden list has no height in a browser, so it is always at its end.
-        onEndReached={() => navigation.isFocused() && onEndReached(list)}
+        onEndReached={() => onEndReached(list)}
         onEndReachedThreshold={1}
         drawDistance={DRAW_DISTANCE}
         maintainVisibleContentPosition={FOLLOW_THE_TOP}
