@@ -1,4 +1,5 @@
-import { createStackNavigator } from '@react-navigation/stack';
+import { createStackNavigator, TransitionPresets } from '@react-navigation/stack';
+import { Platform } from 'react-native';
 
 import useAccount from '../hooks/useAccount';
 import screenLayout from './screenLayout';
@@ -21,8 +22,17 @@ const SCREENS = {
   Upgrade: () => require('../screens/upgrade/UpgradeScreen').default,
 };
 
-// A list under a detached screen loses its size on the web, and then mounts every row.
-const SCREEN_OPTIONS = { headerShown: false, detachPreviousScreen: false, cardStyle: { flex: 1 } };
+// The stack takes the spare editor for a screen that is sliding in, and after a rotation would push the top one aside.
+const withoutPushing = (props) =>
+  TransitionPresets.DefaultTransition.cardStyleInterpolator({ ...props, next: undefined });
+
+const SCREEN_OPTIONS = {
+  headerShown: false,
+  // A list under a detached screen loses its size on the web, and then mounts every row.
+  detachPreviousScreen: false,
+  cardStyle: { flex: 1 },
+  cardStyleInterpolator: Platform.OS === 'web' ? undefined : withoutPushing,
+};
 
 export default function AppNavigator() {
   const { account } = useAccount();

@@ -1,4 +1,5 @@
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { StyleSheet } from 'react-native';
 
 import App from '../../App';
 import '../../index';
@@ -65,4 +66,20 @@ test('each post opens in a page of its own that was ready, and its edits reach n
   await typeInBody('Slack water');
   await press('Back');
   await waitFor(async () => expect(await storedTexts()).toEqual(['Ebb tide\nat dawn', 'Flood tide', 'Slack water']));
+});
+
+test('it does not push the screen aside when the phone is turned', async () => {
+  const ancestorsOf = (view) => (view ? [view, ...ancestorsOf(view.parent)] : []);
+  const aroundTabs = async () => ancestorsOf(await screen.findByRole('tab', { name: 'Timeline' }));
+  async function turnTo(width, height) {
+    const event = { nativeEvent: { layout: { x: 0, y: 0, width, height } }, persist() {} };
+    for (const view of await aroundTabs()) await act(async () => view.props.onLayout?.(event));
+  }
+
+  await turnTo(390, 844);
+  await awaitSpare();
+  await turnTo(844, 390);
+  await press('Settings', 'tab');
+  const moves = (await aroundTabs()).flatMap((view) => StyleSheet.flatten(view.props.style)?.transform ?? []);
+  expect(moves.filter((move) => move.translateX)).toEqual([]);
 });
