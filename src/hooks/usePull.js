@@ -26,7 +26,7 @@ export function useRefresh(accountId, type) {
 export function useFirstPull(accountId, type) {
   const { data: isComplete } = useRead(hasWholeArchive, { accountId, type }, ['pulls']);
   const { account } = useAccount();
-  const pullFailure = useSelector((state) => selectSync(state, accountId).pullFailure);
+  const pullFailure = useSelector((state) => selectSync(state, accountId)[`${type}PullFailure`]);
   const failure = account?.needsReconnect ? 'Reconnect to the site to get them.' : pullFailure;
   return { isComplete, failure: isComplete === false ? failure : null };
 }

@@ -6,7 +6,8 @@ const QUIET = {
   activePostId: null,
   progress: null,
   pulling: null,
-  pullFailure: null,
+  postPullFailure: null,
+  pagePullFailure: null,
   archive: null,
 };
 
@@ -27,7 +28,7 @@ export const { connectionChanged, syncReported } = syncSlice.actions;
 
 /**
  * `problem` is why the site cannot be used just now; `archive` is `{ done, total }` during a first pull;
- * `pullFailure` is why the last pull stopped.
+ * `postPullFailure` and `pagePullFailure` are why the last pull of each stopped.
  */
 export const selectSync = (state, accountId) => state.sync.byAccount[accountId] ?? QUIET;
 

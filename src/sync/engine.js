@@ -70,7 +70,7 @@ export function createEngine(ctx) {
     const account = await accounts.find(ctx.db, { id: accountId });
     if (!account || isStopped) return;
     puller.cancelRetry[type]?.();
-    report(accountId, { pulling: type, pullFailure: null });
+    report(accountId, { pulling: type, [`${type}PullFailure`]: null });
     try {
       await pull(ctx, await ctx.sites.of(account), type, {
         report: (archive) => report(accountId, { archive }),
@@ -82,7 +82,7 @@ export function createEngine(ctx) {
     } catch (error) {
       if (!(error instanceof UserError)) ctx.reportError(error);
       report(accountId, {
-        pullFailure: error instanceof UserError ? error.message : 'Something went wrong in the app.',
+        [`${type}PullFailure`]: error instanceof UserError ? error.message : 'Something went wrong in the app.',
       });
       if (error.isTemporary && error.kind !== 'credential') {
         puller.failures += 1;

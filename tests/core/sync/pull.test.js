@@ -68,13 +68,26 @@ test('a first pull gets through on a line where pages time out if they share it'
   }
   const ctx = await createTestContext({ transport: slowLine, clock });
   const failures = [];
-  ctx.events.on('sync', ({ pullFailure }) => pullFailure && failures.push(pullFailure));
+  ctx.events.on('sync', ({ postPullFailure }) => postPullFailure && failures.push(postPullFailure));
   const accountId = await connectSite(ctx, { siteUrl: standIn.url, adminKey: standIn.adminKey });
   await expect(ctx.engine.pull(accountId)).rejects.toMatchObject({ kind: 'unreachable' });
   await expect(ctx.engine.pull(accountId)).rejects.toMatchObject({ kind: 'unreachable' });
   await ctx.engine.pull(accountId);
   expect(await countOnSite(ctx.db, accountId, 'post')).toBe(450);
   expect(failures).toEqual(Array(2).fill(expect.stringContaining('reach')));
+  ctx.engine.stop();
+});
+
+test('a pull of posts does not clear the reason why the pages are missing', async () => {
+  const { standIn, clock } = await startBlog();
+  const ctx = await createTestContext({ transport: httpTransport, clock });
+  const accountId = await connectAndPull(ctx, { url: standIn.url, adminKey: standIn.adminKey });
+  const status = {};
+  ctx.events.on('sync', (changes) => Object.assign(status, changes));
+  standIn.dropRequest({ path: /pages/, times: Infinity });
+  await expect(ctx.engine.pull(accountId, 'page')).rejects.toMatchObject({ kind: 'unreachable' });
+  await ctx.engine.pull(accountId);
+  expect(status.pagePullFailure).toContain('reach');
   ctx.engine.stop();
 });
 
