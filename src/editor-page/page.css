@@ -31,6 +31,11 @@ body {
   margin: 0 0 0.85em;
 }
 
+/* Lets the browser reuse what it painted for the paragraphs that a key did not change. */
+#content > p {
+  isolation: isolate;
+}
+
 /* Each paragraph takes its direction from its own first letter. */
 #content > :not(figure),
 li {

@@ -6,9 +6,12 @@ import { takeSnapshot } from './snapshot';
 import { CODE_FACE } from './tidy';
 
 const TEXT_INTERVAL_MS = 200;
+// Asking the browser for the formats is slow in a long post, so it waits until the key has been painted.
+const FORMATS_DELAY_MS = 30;
 
 let changed = false;
 let textTimer = null;
+let formatsTimer = null;
 let lastFormats = '';
 
 // Null until something changes, so that opening and closing a post converts nothing.
@@ -49,9 +52,14 @@ export function activeFormats() {
   };
 }
 
-export function reportFormats() {
+function sendFormats() {
+  formatsTimer = null;
   const formats = { ...activeFormats(), canUndo: canUndo(), canRedo: canRedo() };
   const summary = JSON.stringify(formats);
   if (summary !== lastFormats) tell('formats', formats);
   lastFormats = summary;
+}
+
+export function reportFormats() {
+  formatsTimer ??= setTimeout(sendFormats, FORMATS_DELAY_MS);
 }

@@ -1,4 +1,4 @@
-import { button, eventually, expectAccessible, field, tap } from '../support/e2e';
+import { eventually, expectAccessible, field, tap } from '../support/e2e';
 import {
   expectBody,
   openBlank,
@@ -131,5 +131,5 @@ test('the page follows dark mode without reloading', async () => {
   await expectAccessible(page);
   await page.keyboard.type(' falls');
   await expectBody(page, '<p>Dusk falls</p>');
-  expect(await button(page, 'Undo').isEnabled()).toBe(true);
+  await page.getByRole('button', { name: 'Undo', exact: true, disabled: false }).waitFor();
 });
