@@ -10,7 +10,7 @@ const PAGES_AT_ONCE = 6;
 // Fetching runs ahead of storing by this many pages at most, which bounds memory.
 const PAGES_AHEAD = 4;
 // Ghost answers together the requests that reach it together, and would then sit idle for a round trip.
-const REQUEST_GAP_MS = 130;
+const REQUEST_GAP_MS = 100;
 
 /**
  * Fetches the archive from the highest id down, several pages at once, storing each while others are on their way.
