@@ -55,6 +55,7 @@ async function editor({ page, open, stop, visit }) {
   await tap(page, 'Publish');
   await stop('Publish', 'Publish now');
   await page.getByRole('switch', { name: 'Send as newsletter', disabled: false }).click();
+  await visit('Publish now', 'An e-mail cannot be taken back', 'Cancel');
   await visit('Schedule', 'Time zone');
   await tap(page, 'Back');
   // The new draft pushes the other rows down as it arrives.
