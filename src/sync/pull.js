@@ -18,10 +18,10 @@ async function pullScreenful(ctx, site, state, report) {
   const { items, total } = await listPosts(site.client, state.type, { order: NEWEST_FIRST, limit: FIRST_SCREENFUL });
   const now = ctx.clock.now();
   const changedSince = state.changedSince ?? newestDateOf(items, now) ?? new Date(0).toISOString();
-  const started = { ...state, changedSince, sweptAt: now };
+  const started = { ...state, changedSince, sweptAt: state.sweptAt ?? now };
   report({ done: items.length, total });
   await storePulled(ctx, site.account, state.type, items, (tx) => pulls.insert(tx, [started], 'REPLACE'));
-  return { started, total, isEverything: total <= items.length };
+  return { total, isEverything: total <= items.length };
 }
 
 async function pullEverything(ctx, site, state, { report, failures }) {
@@ -30,7 +30,7 @@ async function pullEverything(ctx, site, state, { report, failures }) {
   await pullArchive(ctx, site, state, { screenful, report, failures });
   await ctx.db.write((tx) => pulls.update(tx, { accountId, type }, { archiveDone: true }));
   report(null);
-  return (await screenful).started;
+  return pulls.find(ctx.db, { accountId, type });
 }
 
 async function pullChanges(ctx, { account, client }, { accountId, type, changedSince }) {
@@ -58,6 +58,8 @@ export async function pull(ctx, site, type, run) {
   await ctx.db.write((tx) => tombstones.remove(tx, { accountId: where.accountId }));
   let state = (await pulls.find(ctx.db, where)) ?? where;
   if (!state.archiveDone) state = await pullEverything(ctx, site, state, run);
+  // The blog was disconnected meanwhile.
+  if (!state) return;
 
   const [total] = await Promise.all([countPosts(site.client, type), pullChanges(ctx, site, state)]);
   const now = ctx.clock.now();

@@ -31,11 +31,15 @@ export async function pullArchive(ctx, { account, client }, state, { screenful, 
     return total;
   }, fail);
 
+  // Pages that disagree on the archive's size have shifted, and a post may have fallen between two of them.
+  const sizes = new Set();
+
   /** A site takes longer the more rows it has to skip, so each page is counted from the furthest one that has arrived. */
   async function fetchPage(page) {
     const from = anchor;
     const filter = from.id ? `id:<${quoted(from.id)}` : undefined;
-    const { items, pages } = await listPosts(client, type, { order: 'id desc', filter, page: page - from.page });
+    const { items, pages, total } = await listPosts(client, type, { order: 'id desc', filter, page: page - from.page });
+    sizes.add(from.page * SITE_PAGE_SIZE + total);
     if (items.length && page > anchor.page) anchor = { page, id: items.at(-1).id };
     endAt(from.page + pages);
     return items;
@@ -53,6 +57,7 @@ export async function pullArchive(ctx, { account, client }, state, { screenful, 
     lowestIds[page - 1] = items.at(-1)?.id ?? null;
     while (lowestIds[unbroken]) unbroken += 1;
     if (unbroken) await pulls.update(tx, where, { archiveBefore: lowestIds[unbroken - 1] });
+    if (sizes.size > 1) await pulls.update(tx, where, { sweptAt: 0 });
     done = Math.min(total, done + items.length);
     report({ done, total });
   }

@@ -1,7 +1,9 @@
+import { EventEmitter, once } from 'node:events';
+
 import { connectSite } from '../../../src/commands/connect';
 import { publishPost } from '../../../src/commands/publish';
 import { DAY, HOUR } from '../../../src/constants/timing';
-import { countOnSite } from '../../../src/db/posts';
+import { countOnSite, postsOnSite } from '../../../src/db/posts';
 import { body, startBlog } from '../../support/blog';
 import { httpTransport } from '../../support/httpTransport';
 import { connectAndPull, createTestContext } from '../../support/testContext';
@@ -42,6 +44,37 @@ test('a first pull shows the newest at once, reports progress, and resumes where
   await clock.advance(5000);
   expect(await countOnSite(ctx.db, accountId, 'post')).toBe(450);
   expect(standIn.requests.filter(({ url }) => /order=id/.test(url) && !/filter=id/.test(url))).toEqual([]);
+  ctx.engine.stop();
+});
+
+test.each([
+  ['runs to its end', false],
+  ['is then cut', true],
+])('a post deleted under a first pull that %s hides no other post', async (_name, isCut) => {
+  const { standIn, site, clock } = await startBlog({ seed: archiveOf(450) });
+  const newest = site.state.posts.at(-1);
+  const line = new EventEmitter();
+  const [firstAnswered, secondAsked] = [once(line, 'answered'), once(line, 'asked')];
+  let isLineUp = !isCut;
+  // The second page is asked for by offset, and is answered after the first page's newest post has gone.
+  async function shiftingLine(config) {
+    const { include, order, filter, page } = config.params ?? {};
+    if (!include || order !== 'id desc') return httpTransport(config);
+    if (!filter && page === 1) return httpTransport(config).finally(() => line.emit('answered') && secondAsked);
+    line.emit('asked');
+    await firstAnswered;
+    if (!filter && page === 2) site.call('DELETE', `posts/${newest.id}/`);
+    else if (!isLineUp) throw Object.assign(new Error('cut'), { config });
+    return httpTransport(config);
+  }
+  const ctx = await createTestContext({ transport: shiftingLine, clock });
+  const accountId = await connectSite(ctx, { siteUrl: standIn.url, adminKey: standIn.adminKey });
+  if (isCut) await expect(ctx.engine.pull(accountId)).rejects.toMatchObject({ kind: 'unreachable' });
+  isLineUp = true;
+  await ctx.engine.pull(accountId);
+  const stored = (await postsOnSite(ctx.db, accountId, 'post')).map(({ remoteId }) => remoteId);
+  expect(stored).toHaveLength(449);
+  expect(stored.sort()).toEqual(site.state.posts.map(({ id }) => id).sort());
   ctx.engine.stop();
 });
 
