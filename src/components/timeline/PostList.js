@@ -5,7 +5,7 @@ import { readOnlyNotice } from '../../commands/gates';
 import useAccount from '../../hooks/useAccount';
 import usePostList from '../../hooks/usePostList';
 import { useFirstPull, useRefresh } from '../../hooks/usePull';
-import { EmptyState, ErrorState, Fab, Skeleton } from '../common';
+import { Banner, EmptyState, ErrorState, Fab, Skeleton } from '../common';
 import { isNarrowed } from './postLabels';
 import PostRows, { ROOM_FOR_FAB } from './PostRows';
 import PullProgress from './PullProgress';
@@ -57,6 +57,14 @@ export default function PostList({ accountId, type = 'post', search = '', filter
 
   return (
     <View className="w-full max-w-[720px] flex-1 self-center">
+      {firstPull.failure && list?.rows.length ? (
+        <Banner
+          icon="cloud-download-outline"
+          message={`Some ${type}s are not here yet. ${firstPull.failure}`}
+          actionLabel="Try again"
+          onPress={refresh}
+        />
+      ) : null}
       <PullProgress accountId={accountId} type={type} className="px-4 pb-1 pt-3" />
       {list?.rows.length && !error ? (
         <PostRows list={list} onEndReached={extend} />
