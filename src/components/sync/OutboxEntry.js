@@ -45,7 +45,9 @@ export default function OutboxEntry({ entry, sync, needsReconnect, now }) {
   const { tone, label, reason } = stateOf(entry, { isActive, needsReconnect, now });
   const isDelete = kind === 'delete';
   const canCancel = localId && (isDelete ? !intent.sent : intent || entry.hasChanges);
-  const open = (screen) => () => navigation.navigate(screen, { localId }, { pop: true });
+  // Asked to pop to a screen that is only preloaded, the router does nothing.
+  const isBelow = (screen) => navigation.getState().routes.some(({ name }) => name === screen);
+  const open = (screen) => () => navigation.navigate(screen, { localId }, { pop: isBelow(screen) });
 
   return (
     <Card className="gap-2">
