@@ -22,5 +22,7 @@ export async function undoDelete(ctx, { localId }) {
     if (record.removal?.intent.sent) throw tooLate();
     return { ...record, removal: null };
   }).catch((error) => Promise.reject(error.code === 'postGone' ? tooLate() : error));
+  // An editor of the post may be saying that it is gone.
+  ctx.events.emit('replaced', localId);
   ctx.engine.wake();
 }

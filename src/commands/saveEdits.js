@@ -5,7 +5,7 @@ import { BLANK_FIELDS, fieldsOf } from '../content/postFields';
 import { blankRecord, currentVersion, queuedVersion } from '../content/postRecord';
 import { insertRecords, loadRecord, saveRecord } from '../db/records';
 import { addAutosave, addVersion } from '../db/versions';
-import { withEdits } from '../sync/receive';
+import { rebase, withEdits } from '../sync/receive';
 import { postGoneError, replacePostText } from './changePost';
 import { requireWritablePost } from './gates';
 import { withSiteImages } from './images';
@@ -72,7 +72,9 @@ export async function appendToPost(ctx, tx, { localId, accountId, nodes }) {
 export const discardChanges = (ctx, { localId }) =>
   replacePostText(ctx, localId, async (record, tx) => {
     await addVersion(tx, record, currentVersion(record), 'discarded', ctx.clock.now());
-    return { ...record, edits: null };
+    const discarded = { ...record, edits: null };
+    // The editor reloads, so the site's newer text need not wait for it to close.
+    return record.incoming?.id && !record.write ? rebase(discarded, record.incoming) : discarded;
   });
 
 export const removeHashtag = (ctx, { localId, name }) =>

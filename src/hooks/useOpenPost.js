@@ -17,16 +17,15 @@ function follow(ctx, { localId: askedId, accountId, type }, setOpened) {
   let copy = null;
   let edition = 0;
   let isClosed = false;
-  let wasTouched = false;
   // Held before it is read, so that no pull can slip a newer text in under the one that is shown.
   const release = holdPost(ctx, localId, { flush: async () => (copy ? copy.flush() : true) });
 
+  const isHere = (post) => post?.accountId === accountId && !post.isDeleted;
+
   function show(post) {
     if (isClosed) return;
-    const isHere = post?.accountId === accountId && !post.isDeleted;
-    wasTouched ||= Boolean(copy?.getState().isTouched);
-    copy = isHere ? createWorkingCopy(ctx, post) : null;
-    setOpened(isHere ? { post, copy, edition } : { isMissing: true });
+    copy = isHere(post) ? createWorkingCopy(ctx, post) : null;
+    setOpened(copy ? { post, copy, edition } : { isMissing: true });
     edition += 1;
   }
 
@@ -44,9 +43,10 @@ function follow(ctx, { localId: askedId, accountId, type }, setOpened) {
 
   async function load() {
     try {
-      if (!copy) await flushEditors(ctx, localId);
+      // Text that could not be saved stays on screen.
+      if (!(await flushEditors(ctx, localId)) && copy?.getState().saveError) return null;
       const post = await readPost(ctx, { localId });
-      if (!dequal(post?.fields, copy?.getState().fields) || !copy) show(post);
+      if (!isHere(post) || !dequal(post.fields, copy?.getState().fields)) show(post);
       return post;
     } catch (error) {
       setOpened({ error });
@@ -72,7 +72,7 @@ function follow(ctx, { localId: askedId, accountId, type }, setOpened) {
     await copy?.flushNow();
     release();
     // Another editor, lower in the stack, may be showing this post as it was.
-    if (wasTouched || copy?.getState().isTouched) events.emit('replaced', localId);
+    events.emit('replaced', localId);
     await takeWhatWasSetAside(ctx, { localId }).catch(ctx.reportError);
   };
 }

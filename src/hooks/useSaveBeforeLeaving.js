@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
 import { AppState } from 'react-native';
 
 import { readStanding } from '../commands/openPost';
@@ -24,21 +24,19 @@ const STILL_QUEUED = {
   ],
 };
 
-/** Saves the open post as the writer leaves the screen or the app, and stops them leaving if that fails. */
+/**
+ * Saves the open post, if there is one, as the writer leaves the screen or the app, and stops them leaving if that fails.
+ * Gives `mayLeave()`, the same for a screen that is about to show another post.
+ */
 export default function useSaveBeforeLeaving(localId, copy) {
   const navigation = useNavigation();
   const { attempt } = useAction();
   const { ask } = useFeedback();
+  const deciding = useRef(null);
 
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', (state) => state !== 'active' && copy.flushNow());
-    return () => subscription.remove();
-  }, [copy]);
-
-  useEffect(() => {
-    let isAsking = false;
-
-    async function mayLeave() {
+  const mayLeave = useCallback(() => {
+    async function decide() {
+      if (!copy?.getState().isTouched) return true;
       if (!(await copy.flush())) return (await ask({ ...UNSAVED, message: copy.getState().saveError })) === 'leave';
       const standing = await runCommand(readStanding, { localId });
       if (!standing?.isQueued || !standing.hasEdits || standing.isDeleted || standing.syncState === 'conflict')
@@ -46,14 +44,24 @@ export default function useSaveBeforeLeaving(localId, copy) {
       const answer = await ask(STILL_QUEUED);
       return answer === 'send' ? (await attempt(sendPost, { localId })).ok : answer === 'earlier';
     }
+    deciding.current ??= decide().finally(() => (deciding.current = null));
+    return deciding.current;
+  }, [ask, attempt, copy, localId]);
 
-    return navigation.addListener('beforeRemove', async (event) => {
-      if (!copy.getState().isTouched) return;
-      event.preventDefault();
-      if (isAsking) return;
-      isAsking = true;
-      const isAllowed = await mayLeave().finally(() => (isAsking = false));
-      if (isAllowed) navigation.dispatch(event.data.action);
-    });
-  }, [ask, attempt, copy, localId, navigation]);
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (state) => state !== 'active' && copy?.flushNow());
+    return () => subscription.remove();
+  }, [copy]);
+
+  useEffect(
+    () =>
+      navigation.addListener('beforeRemove', async (event) => {
+        if (!copy?.getState().isTouched) return;
+        event.preventDefault();
+        if (!deciding.current && (await mayLeave())) navigation.dispatch(event.data.action);
+      }),
+    [copy, mayLeave, navigation],
+  );
+
+  return mayLeave;
 }

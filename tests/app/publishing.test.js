@@ -1,5 +1,4 @@
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
-import { Linking } from 'react-native';
 
 import App from '../../App';
 import '../../index';
@@ -11,7 +10,7 @@ import { summarize } from '../../src/content';
 import { getRuntime } from '../../src/runtime';
 import { phone } from '../support/app/phone';
 import { press } from '../support/app/press';
-import { editorPage, typeInBody } from '../support/app/webview';
+import { typeInBody } from '../support/app/webview';
 import { startStandIn } from '../support/standIn';
 
 let standIn;
@@ -85,21 +84,4 @@ test('opening and closing a new post stores nothing', async () => {
   await press('Back');
   await screen.findByText('No posts yet');
   expect(await posts.list(ctx.db, { accountId })).toEqual([]);
-});
-
-test('an editor under another of the same post shows what was typed in that one', async () => {
-  await typeInBody('First.');
-  await waitFor(async () => expect(await storedText()).toBe('First.'));
-  const [{ localId }] = await posts.list(ctx.db, { accountId });
-  await press('More');
-  await press(/History/);
-  await screen.findByRole('heading', { name: 'History' });
-  const lower = editorPage();
-  const link = { url: `blogeditor://write/${localId}` };
-  await act(async () => Linking.addEventListener.mock.calls.slice(-2).forEach(([, listener]) => listener(link)));
-  await waitFor(() => expect(editorPage()).not.toBe(lower));
-  await typeInBody('Second.');
-  await press('Back');
-  await waitFor(() => expect(screen.queryAllByLabelText('Post body', { includeHiddenElements: true })).toHaveLength(1));
-  await waitFor(() => expect(editorPage().html).toBe('<p>First.</p><p>Second.</p>'));
 });

@@ -30,14 +30,15 @@ function mailingBanner({ status, count, error }) {
 }
 
 /** At most one line above the page: whatever about this post matters most. */
-export default function EditorBanner({ standing, saveError, readOnly, onRetrySave, onReschedule }) {
+export default function EditorBanner({ standing, saveError, readOnly, onSave, onReschedule }) {
   const navigation = useNavigation();
   const { account } = useAccount();
   const { attempt } = useAction();
   const { ask } = useFeedback();
   const isOffline = useSelector((state) => selectIsOffline(state, account));
   const { localId, failure, notice, status, siteStatus, syncState, hasEdits, isQueued, email, publishAt } = standing;
-  const open = (screen) => () => navigation.navigate(screen, { localId });
+  // The next screen shows and acts on what is stored.
+  const open = (screen, params) => async () => (await onSave()) && navigation.navigate(screen, params);
   const discard = async () => (await ask(DISCARD)) === 'discard' && attempt(discardChanges, { localId });
   const scheduledFor = () => `Scheduled for ${dateAndTime(publishAt)}${standing.newsletter ? ', with its e-mail' : ''}`;
 
@@ -46,7 +47,7 @@ export default function EditorBanner({ standing, saveError, readOnly, onRetrySav
       tone: 'danger',
       message: `${saveError} Your text is still here.`,
       actionLabel: 'Try again',
-      onPress: onRetrySave,
+      onPress: onSave,
     },
     readOnly && {
       icon: 'lock-closed-outline',
@@ -57,13 +58,13 @@ export default function EditorBanner({ standing, saveError, readOnly, onRetrySav
       tone: 'danger',
       message: 'This post was changed on the site too',
       actionLabel: 'Resolve',
-      onPress: open('Conflict'),
+      onPress: open('Conflict', { localId }),
     },
     failure?.kind === 'lateSchedule' && { tone: 'danger', message: failure.message, onPress: onReschedule },
     failure && {
       tone: 'danger',
       message: `Not sent. ${failure.message}`,
-      onPress: () => navigation.navigate('Outbox'),
+      onPress: open('Outbox'),
     },
     notice && { message: notice, actionLabel: 'Dismiss', onPress: () => attempt(dismissNotice, { localId }) },
     hasEdits &&
@@ -79,7 +80,7 @@ export default function EditorBanner({ standing, saveError, readOnly, onRetrySav
       tone: 'info',
       icon: 'cloud-upload-outline',
       message: 'Waiting to upload',
-      onPress: () => navigation.navigate('Outbox'),
+      onPress: open('Outbox'),
     },
     status === 'scheduled' && {
       tone: 'info',

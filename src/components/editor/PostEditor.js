@@ -10,7 +10,6 @@ import { applyTagChanges } from '../../content/patch';
 import { BLANK_FIELDS } from '../../content/postFields';
 import useAccount from '../../hooks/useAccount';
 import { runCommand } from '../../hooks/useAction';
-import useSaveBeforeLeaving from '../../hooks/useSaveBeforeLeaving';
 import usePhotoPicker from '../../hooks/usePhotoPicker';
 import useSendPost from '../../hooks/useSendPost';
 import AltTextAssist from '../ai/AltTextAssist';
@@ -38,7 +37,6 @@ export default function PostEditor({ post = NO_POST, standing = NO_POST, copy = 
   const [sheet, setSheet] = useState(null);
   const sending = useSendPost(post, copy);
   const pickPhotos = usePhotoPicker(post);
-  useSaveBeforeLeaving(post.localId, copy);
 
   const readOnly = isLocked || (post.type === 'page' && !isPro);
   const wordCount = useMemo(() => summarize(fields.lexical).wordCount, [fields.lexical]);
@@ -99,7 +97,7 @@ export default function PostEditor({ post = NO_POST, standing = NO_POST, copy = 
         standing={standing}
         saveError={saveError}
         readOnly={readOnly}
-        onRetrySave={copy.flush}
+        onSave={copy.flush}
         onReschedule={() => openSheet('publish')}
       />
       <BodyEditor

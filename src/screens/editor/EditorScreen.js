@@ -1,16 +1,19 @@
 import { useCallback, useEffect, useState } from 'react';
 
 import { readStanding } from '../../commands/openPost';
-import { EmptyState, ErrorState, Header, Screen } from '../../components/common';
+import { ErrorState, Header, Screen } from '../../components/common';
+import MissingPost from '../../components/editor/MissingPost';
 import PostEditor from '../../components/editor/PostEditor';
 import useAccount from '../../hooks/useAccount';
 import useOpenPost from '../../hooks/useOpenPost';
 import useRead from '../../hooks/useRead';
+import useSaveBeforeLeaving from '../../hooks/useSaveBeforeLeaving';
 import useScreenInFront from '../../hooks/useScreenInFront';
 
 const NO_PARAMS = {};
 
-function OpenPost({ navigation, asked, accountId, onStored }) {
+/** `onReplace` is given while another post is asked for, and is told whether this one lets go. */
+function OpenPost({ navigation, asked, accountId, onStored, onReplace }) {
   const { post, copy, edition, isMissing, error } = useOpenPost({
     accountId,
     localId: asked?.localId,
@@ -30,6 +33,13 @@ function OpenPost({ navigation, asked, accountId, onStored }) {
     if (storedId) onStored(storedId);
   }, [onStored, storedId]);
 
+  const mayLeave = useSaveBeforeLeaving(post?.localId, copy);
+  useEffect(() => {
+    let isCurrent = true;
+    if (onReplace) mayLeave().then((isAllowed) => isCurrent && onReplace(isAllowed));
+    return () => void (isCurrent = false);
+  }, [mayLeave, onReplace]);
+
   if (!error && !isMissing)
     return (
       <PostEditor
@@ -44,13 +54,7 @@ function OpenPost({ navigation, asked, accountId, onStored }) {
   return (
     <Screen header={<Header onBack={navigation.goBack} />} className="bg-surface">
       {error ? <ErrorState title="The post could not be opened" message={error.message} /> : null}
-      {isMissing ? (
-        <EmptyState
-          icon="document-outline"
-          title="This post is not here"
-          message="It was deleted, or it belongs to another blog."
-        />
-      ) : null}
+      {isMissing ? <MissingPost /> : null}
     </Screen>
   );
 }
@@ -58,7 +62,7 @@ function OpenPost({ navigation, asked, accountId, onStored }) {
 /**
  * The screen may be built ahead of time, and opens no post until it is first shown.
  * A new post's id goes into the route once it is stored, so that a reload comes back to it.
- * Any other change of route, as from a link, saves this post and opens that one.
+ * Any other change of route, as from a link, leaves this post as Back would and opens that one.
  */
 export default function EditorScreen({ navigation, route: { params = NO_PARAMS } }) {
   const { account } = useAccount();
@@ -68,15 +72,23 @@ export default function EditorScreen({ navigation, route: { params = NO_PARAMS }
     if (isInFront) setOpening({ ...opening, asked: params, params });
   } else if (params !== opening.params) {
     const isSamePost = Boolean(params.localId) && [opening.storedId, opening.asked.localId].includes(params.localId);
-    setOpening(
-      isSamePost ? { ...opening, params } : { count: opening.count + 1, asked: params, params, storedId: null },
-    );
+    if (isSamePost) setOpening({ ...opening, params });
   }
+
+  const isOutdated = Boolean(opening.asked) && params !== opening.params;
+  const onReplace = useCallback(
+    (isAllowed) =>
+      isAllowed
+        ? setOpening(({ count }) => ({ count: count + 1, asked: params, params, storedId: null }))
+        : navigation.replaceParams(opening.params),
+    [navigation, opening.params, params],
+  );
 
   const onStored = useCallback((storedId) => setOpening((last) => ({ ...last, storedId })), []);
   useEffect(() => {
-    if (isInFront && opening.storedId && !opening.params.localId) navigation.setParams({ localId: opening.storedId });
-  }, [isInFront, navigation, opening]);
+    if (isInFront && !isOutdated && opening.storedId && !opening.params.localId)
+      navigation.setParams({ localId: opening.storedId });
+  }, [isInFront, isOutdated, navigation, opening]);
 
   return (
     account && (
@@ -86,6 +98,7 @@ export default function EditorScreen({ navigation, route: { params = NO_PARAMS }
         asked={opening.asked}
         accountId={account.id}
         onStored={onStored}
+        onReplace={isOutdated ? onReplace : null}
       />
     )
   );

@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import { readHistory, readVersion, restoreContent } from '../../commands/history';
 import { ErrorState, Header, ListRow, Screen, Section, Skeleton } from '../../components/common';
+import withOwnPost from '../../components/editor/withOwnPost';
 import VersionPreview from '../../components/history/VersionPreview';
 import SiteRevisions from '../../components/pro/SiteRevisions';
 import useAction from '../../hooks/useAction';
@@ -22,7 +23,7 @@ const REASONS = {
   ai: ['Before an AI edit', 'sparkles-outline'],
 };
 
-export default function HistoryScreen({ navigation, route }) {
+function HistoryScreen({ navigation, route }) {
   const { localId } = route.params;
   const { data: versions, error, isLoading, reload } = useRead(readHistory, { localId }, ['versions']);
   const { attempt, isBusy } = useAction();
@@ -69,3 +70,5 @@ export default function HistoryScreen({ navigation, route }) {
     </Screen>
   );
 }
+
+export default withOwnPost(HistoryScreen);

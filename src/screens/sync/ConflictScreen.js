@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 
 import { keepMine, readConflict, takeSites } from '../../commands/conflicts';
 import { AppText, Button, EmptyState, ErrorState, Header, Notice, Screen, Skeleton } from '../../components/common';
+import withOwnPost from '../../components/editor/withOwnPost';
 import ConflictVersion from '../../components/sync/ConflictVersion';
 import { summarize } from '../../content';
 import { isLive } from '../../content/postFields';
@@ -70,7 +71,7 @@ function Comparison({ conflict: { mine, theirs, clashes, statusBefore, siteStatu
   );
 }
 
-export default function ConflictScreen({ navigation, route }) {
+function ConflictScreen({ navigation, route }) {
   const { localId } = route.params;
   const { data: conflict, error, isLoading, reload } = useRead(readConflict, { localId }, ['posts', 'post_bodies']);
   const { attempt, isBusy } = useAction();
@@ -114,3 +115,5 @@ export default function ConflictScreen({ navigation, route }) {
     </Screen>
   );
 }
+
+export default withOwnPost(ConflictScreen);
