@@ -1,7 +1,7 @@
 import { UNDO_WINDOW } from '../constants/timing';
 import { opFor } from '../db/records';
 import { UserError } from '../utils/errors';
-import { changePost } from './changePost';
+import { changePost, takeBack } from './changePost';
 
 const tooLate = () => new UserError('It is too late to undo: the delete has been sent.');
 
@@ -18,7 +18,7 @@ export async function deletePost(ctx, { localId }) {
 
 /** Works for as long as the delete has not gone out, which offline is far longer than the toast. */
 export async function undoDelete(ctx, { localId }) {
-  await changePost(ctx, localId, (record) => {
+  await takeBack(ctx, localId, (record) => {
     if (record.removal?.intent.sent) throw tooLate();
     return { ...record, removal: null };
   }).catch((error) => Promise.reject(error.code === 'postGone' ? tooLate() : error));

@@ -2,7 +2,7 @@ import { listOps, outbox, queueSpareDraftCleanup, READY } from '../db/outbox';
 import { postsWithNotice } from '../db/posts';
 import { changeRecord } from '../db/records';
 import { asLocalDraft, carriesWork, withWriteTakenBack } from '../sync/receive';
-import { changePost } from './changePost';
+import { takeBack } from './changePost';
 
 async function withoutQueuedWrite(ctx, tx, record) {
   if (record.base) return withWriteTakenBack(record);
@@ -12,7 +12,7 @@ async function withoutQueuedWrite(ctx, tx, record) {
 
 /** Cancels a queued save or publish. Its text stays on the phone as unsent edits. */
 export async function cancelQueued(ctx, { localId }) {
-  await changePost(ctx, localId, (record, tx) =>
+  await takeBack(ctx, localId, (record, tx) =>
     carriesWork(record.write) ? withoutQueuedWrite(ctx, tx, record) : record,
   );
   ctx.engine.wake();

@@ -1,9 +1,12 @@
 import { countUnsentWork, disconnectAccount, styleAccount, switchAccount } from '../../../src/commands/accounts';
 import { addStaffToken, connectSite, reconnectSite, removeStaffToken } from '../../../src/commands/connect';
+import { deletePost, undoDelete } from '../../../src/commands/deletePost';
 import { addImages } from '../../../src/commands/images';
+import { cancelQueued } from '../../../src/commands/outbox';
 import { publishPost } from '../../../src/commands/publish';
 import { createDraft } from '../../../src/commands/saveEdits';
 import { accounts } from '../../../src/db/accounts';
+import { posts } from '../../../src/db/posts';
 import { REPLIES } from '../../support/faults';
 import { httpTransport } from '../../support/httpTransport';
 import { startStandIn } from '../../support/standIn';
@@ -116,6 +119,25 @@ describe('several blogs', () => {
     await ctx.engine.wake({ retryNow: true });
     expect(other.site.state.posts).toMatchObject([{ title: 'Queued', status: 'published' }]);
     expect(titlesOn(site)).toEqual(['Still free']);
+  });
+
+  test('after a lapse, queued work can still be called off', async () => {
+    await connectAndPull(ctx, site);
+    other.site.seed('posts', { title: 'Kept' });
+    const accountId = await connectAndPull(ctx, other);
+    other.dropRequest(ALWAYS);
+    await publish(accountId, 'Withdrawn');
+    await deletePost(ctx, await posts.find(ctx.db, { title: 'Kept' }));
+    await ctx.engine.wake();
+    ctx.billing.entitlement = { ...PRO, active: false };
+
+    await cancelQueued(ctx, await posts.find(ctx.db, { title: 'Withdrawn' }));
+    await undoDelete(ctx, await posts.find(ctx.db, { title: 'Kept' }));
+    await ctx.engine.wake();
+    other.clearFaults();
+    await ctx.clock.advance(60_000);
+    await ctx.engine.wake({ retryNow: true });
+    expect(titlesOn(other)).toEqual(['Kept']);
   });
 
   test("Disconnect deletes one blog's rows, keys and files, and drops its late reply", async () => {
