@@ -23,6 +23,8 @@ function standingOf(record) {
   const site = latestSiteVersion(record);
   const stopped = [write, ...uploads].find((op) => op?.state === 'failed');
   const siteMailing = site?.newsletter && { ...site.newsletter, segment: site.emailSegment, emailOnly: site.emailOnly };
+  const isMailingAsOnSite = !write?.intent || Boolean(write.intent.keepsMailing);
+  const keepsMailing = isMailingAsOnSite && type === 'post' && site?.status === 'scheduled';
   return {
     localId,
     accountId,
@@ -38,11 +40,12 @@ function standingOf(record) {
     isDeleted: Boolean(removal),
     hasEdits: Boolean(edits),
     failure: stopped ? { kind: stopped.errorKind, message: stopped.lastError } : null,
-    newsletter: (write?.intent ? write.intent.newsletter : siteMailing) ?? null,
-    // Listings leave newsletters out, so offline it may not be known whether a scheduled post has one.
-    isMailingUnknown: write?.intent
-      ? Boolean(write.intent.keepsMailing)
-      : site?.status === 'scheduled' && site.newsletter === undefined,
+    newsletter: (isMailingAsOnSite ? siteMailing : write.intent.newsletter) ?? null,
+    // Unless the writer chooses another, a scheduled post keeps whatever e-mail the site has for it by then.
+    keepsMailing,
+    // Listings leave newsletters and authors out, so offline they may not be known.
+    isMailingUnknown: keepsMailing && site.newsletter === undefined,
+    authors: currentVersion(record).authors ?? null,
     email: site?.email ?? null,
     // Hashtags count only if they were added to this text.
     sentLexical: queuedVersion(record).lexical,

@@ -1,3 +1,4 @@
+import { dequal } from 'dequal';
 import pLimit from 'p-limit';
 
 import { AUTOSAVE_IDLE, AUTOSAVE_LONGEST } from '../constants/timing';
@@ -85,10 +86,11 @@ export function createWorkingCopy(ctx, { localId, accountId, type, fields }) {
       show(values);
       touch();
     },
-    /** Takes in stored values that the editor did not know, without counting them as edits. */
-    learn(values) {
-      saved = { ...saved, ...values };
-      show(values);
+    /** Takes in the stored authors, which often arrive after the post, unless the writer has just changed them. */
+    learnAuthors(authors) {
+      if (!authors || state.fields.authors !== saved.authors || dequal(authors, saved.authors)) return;
+      saved = { ...saved, authors };
+      show({ authors });
     },
     noteBodyEdit() {
       isBodyChanged = true;

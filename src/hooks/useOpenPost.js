@@ -6,7 +6,7 @@ import { fetchLatest, newPost, readPost, takeWhatWasSetAside } from '../commands
 import { createWorkingCopy } from '../commands/workingCopy';
 import { patchBetween } from '../content/patch';
 import { events, getRuntime } from '../runtime';
-import { isEmpty } from '../utils/collections';
+import { isEmpty, without } from '../utils/collections';
 
 // Asking the site can wait until the page has had the processor to itself.
 const REFRESH_DELAY = 600;
@@ -34,10 +34,9 @@ function follow(ctx, { localId: askedId, accountId, type }, setOpened) {
     const latest = await fetchLatest(ctx, { localId }).catch(() => null);
     if (!latest || isClosed || copy !== shown || shown.getState().isTouched) return;
     const accepted = latest.accept();
-    const { authors, ...changes } = patchBetween(post.fields, latest.fields);
     // Authors are not in listings, so they are news on most first openings; the page need not reload for that.
-    if (!isEmpty(changes)) show({ ...post, fields: latest.fields });
-    else if (authors) shown.learn({ authors });
+    if (!isEmpty(without(patchBetween(post.fields, latest.fields), 'authors')))
+      show({ ...post, fields: latest.fields });
     await accepted;
   }
 

@@ -82,6 +82,10 @@ export function rebase(record, site) {
   return withEdits(next, record.edits);
 }
 
+/** A listing leaves the newsletter out, and what was known of it holds only while the post has not changed. */
+const stillKnown = (known, { updatedAt, status }) =>
+  known.updatedAt === updatedAt && known.status === status ? known : without(known, 'newsletter', 'emailSegment');
+
 /**
  * Takes in a version from the site, or sets it aside as `incoming` if it clashes with unsent work or an open editor.
  * An older version is ignored as a slow reply, unless `isLatest` says that nothing newer can be on its way.
@@ -89,7 +93,7 @@ export function rebase(record, site) {
 export function receive(record, version, { siteUrl, isOpen, isLatest }) {
   const known = latestSiteVersion(record);
   if (!known || record.incoming?.gone || (version.updatedAt < known.updatedAt && !isLatest)) return record;
-  const site = { ...known, ...version };
+  const site = { ...stillKnown(known, version), ...version };
   const isAtStake = isOpen || hasLocalWork(record);
   return isAtStake && findClashes(record, site, siteUrl).length ? { ...record, incoming: site } : rebase(record, site);
 }

@@ -87,7 +87,7 @@ test('picked photos go in together, in order', async () => {
 });
 
 test('Make cover hands over the image as edited and takes it out of the body', async () => {
-  const onMakeCover = jest.fn();
+  const onMakeCover = jest.fn(async () => true);
   const lexical = bodyFrom([...paragraphsFrom('Text'), imageNode({ src: 'asset:one', caption: 'Low tide' })]);
   const editor = await openEditor({ lexical, onMakeCover });
   await tapCard('image');

@@ -94,8 +94,8 @@ describeOnSites('the sync engine', (getSite) => {
     await connectAndPull(ctx, getSite());
     const { localId } = await posts.find(ctx.db, { title: name });
 
-    const { isMailingUnknown } = await readPost(ctx, { localId });
-    await send(schedulePost, localId, { publishAt: inHours(48), keepsMailing: isMailingUnknown });
+    const { keepsMailing } = await readPost(ctx, { localId });
+    await send(schedulePost, localId, { publishAt: inHours(48), keepsMailing });
     expect(await api.read('posts', draft)).toMatchObject({
       status: 'scheduled',
       email_only: true,

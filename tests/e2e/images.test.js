@@ -84,6 +84,23 @@ test('a broken file is named, and the text and the other photo are kept', async 
   expect(await postBody(page).textContent()).toContain('Still here');
 });
 
+test('Make cover asks before it replaces a cover', async () => {
+  const { page, title } = await startPost();
+  for (const alt of ['First', 'Second']) {
+    await addImages(page, 'sideways-with-gps.jpg');
+    await openImageSheet(page);
+    await field(page, 'Alt text').fill(alt);
+    await tap(page, 'Make cover');
+    if (alt === 'First') await card(page, 'image').waitFor({ state: 'detached' });
+  }
+  await tap(page, 'Cancel');
+  await tap(page, 'Done');
+  await publish(page);
+
+  const post = await onSite(title);
+  expect([post.feature_image_alt, imagesIn(post).length]).toEqual(['First', 1]);
+});
+
 test('Make cover moves a photo out of the body, with its alt text', async () => {
   const { page, title } = await startPost();
   await addImages(page, 'sideways-with-gps.jpg');

@@ -12,14 +12,14 @@ import { dateAndTime } from '../../utils/dates';
 import { countOf } from '../../utils/text';
 import { Banner } from '../common';
 
-const DISCARD = {
+const discardQuestion = (isQueued) => ({
   title: 'Discard your changes?',
-  message: 'The post goes back to what the site has. Your edits stay in History.',
+  message: `The post goes back to what ${isQueued ? 'is waiting to upload' : 'the site has'}. Your edits stay in History.`,
   choices: [
     { id: 'discard', label: 'Discard changes', kind: 'danger' },
     { id: 'keep', label: 'Keep editing', kind: 'outlined' },
   ],
-};
+});
 
 function mailingBanner({ status, count, error }) {
   if (status === 'failed')
@@ -39,7 +39,8 @@ export default function EditorBanner({ standing, saveError, readOnly, onSave, on
   const { localId, failure, notice, status, siteStatus, syncState, hasEdits, isQueued, email, publishAt } = standing;
   // The next screen shows and acts on what is stored.
   const open = (screen, params) => async () => (await onSave()) && navigation.navigate(screen, params);
-  const discard = async () => (await ask(DISCARD)) === 'discard' && attempt(discardChanges, { localId });
+  const discard = async () =>
+    (await ask(discardQuestion(isQueued))) === 'discard' && attempt(discardChanges, { localId });
   const scheduledFor = () => `Scheduled for ${dateAndTime(publishAt)}${standing.newsletter ? ', with its e-mail' : ''}`;
 
   const banner = [

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useMemo, useRef, useState, useSyncExternalStore } from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState, useSyncExternalStore } from 'react';
 
 import { imagePreview } from '../../commands/images';
 import { fetchLinkPreview } from '../../commands/openPost';
@@ -10,6 +10,7 @@ import { applyTagChanges } from '../../content/patch';
 import { BLANK_FIELDS } from '../../content/postFields';
 import useAccount from '../../hooks/useAccount';
 import { runCommand } from '../../hooks/useAction';
+import useFeedback from '../../hooks/useFeedback';
 import usePhotoPicker from '../../hooks/usePhotoPicker';
 import useSendPost from '../../hooks/useSendPost';
 import AltTextAssist from '../ai/AltTextAssist';
@@ -22,6 +23,15 @@ import TitleField from './TitleField';
 
 const loadPreview = (assetId) => runCommand(imagePreview, { assetId });
 const renderAltAssist = (props) => <AltTextAssist {...props} />;
+
+const HAS_COVER = {
+  title: 'Replace the cover?',
+  message: 'This post has a cover already. This image takes its place.',
+  choices: [
+    { id: 'replace', label: 'Replace cover', kind: 'filled' },
+    { id: 'cancel', label: 'Cancel', kind: 'outlined' },
+  ],
+};
 
 // What the editor is drawn with until its post has been read.
 const NO_POST = { fields: BLANK_FIELDS, status: 'draft', sentLexical: BLANK_FIELDS.lexical };
@@ -37,6 +47,8 @@ export default function PostEditor({ post = NO_POST, standing = NO_POST, copy = 
   const [sheet, setSheet] = useState(null);
   const sending = useSendPost(post, copy);
   const pickPhotos = usePhotoPicker(post);
+  const { ask } = useFeedback();
+  useEffect(() => copy.learnAuthors(standing.authors), [copy, standing.authors]);
 
   const readOnly = isLocked || (post.type === 'page' && !isPro);
   const wordCount = useMemo(() => summarize(fields.lexical).wordCount, [fields.lexical]);
@@ -64,6 +76,12 @@ export default function PostEditor({ post = NO_POST, standing = NO_POST, copy = 
   function openSheet(name) {
     body.current?.blur();
     setSheet(name);
+  }
+
+  async function makeCover({ src, alt, caption }) {
+    if (fields.featureImage && (await ask(HAS_COVER)) !== 'replace') return false;
+    copy.change({ featureImage: src, featureImageAlt: alt ?? '', featureImageCaption: caption ?? '' });
+    return true;
   }
 
   const main = { compact: true, disabled: readOnly || sending.isBusy };
@@ -133,9 +151,7 @@ export default function PostEditor({ post = NO_POST, standing = NO_POST, copy = 
         pickImages={pickPhotos}
         loadPreview={loadPreview}
         fetchLink={fetchLink}
-        onMakeCover={({ src, alt, caption }) =>
-          copy.change({ featureImage: src, featureImageAlt: alt ?? '', featureImageCaption: caption ?? '' })
-        }
+        onMakeCover={makeCover}
         renderAltAssist={renderAltAssist}
         onAiEdit={async () => (await copy.flush()) && setSheet('ai')}
       />

@@ -69,7 +69,12 @@ export default function PostSettingsSheet({ post, standing, fields, onChange, pi
         onChange={(visibility) => onChange({ visibility })}
       />
       <SwitchRow label="Featured" value={fields.featured} onChange={(featured) => onChange({ featured })} />
-      <AuthorsField accountId={post.accountId} value={fields.authors} onChange={(authors) => onChange({ authors })} />
+      <AuthorsField
+        accountId={post.accountId}
+        isOnSite={Boolean(standing.remoteId)}
+        value={fields.authors}
+        onChange={(authors) => onChange({ authors })}
+      />
       <Button label="Done" onPress={onClose} />
     </Sheet>
   );

@@ -9,6 +9,7 @@ import { publishPost, schedulePost } from '../../commands/publish';
 import { takeHashtags } from '../../content';
 import useAccount from '../../hooks/useAccount';
 import useAction from '../../hooks/useAction';
+import useFeedback from '../../hooks/useFeedback';
 import { movedHashtagsRemark } from '../../hooks/useSendPost';
 import { selectIsOffline } from '../../store/syncSlice';
 import { systemClock } from '../../utils/clock';
@@ -16,18 +17,30 @@ import { timeZoneAt } from '../../utils/dates';
 import { AppText, Button, DateTimeField, Notice, Sheet } from '../common';
 import NewsletterOptions from '../pro/NewsletterOptions';
 
-function remarksOn({ title, lexical }, sentLexical, keepsMailing) {
+const UNKNOWN_MAILING = 'If it was scheduled on the site with a newsletter, that e-mail goes out with it.';
+
+const MAY_MAIL = {
+  title: 'Publish now?',
+  message: `${UNKNOWN_MAILING} An e-mail cannot be taken back.`,
+  choices: [
+    { id: 'publish', label: 'Publish', kind: 'filled' },
+    { id: 'cancel', label: 'Cancel', kind: 'outlined' },
+  ],
+};
+
+function remarksOn({ title, lexical }, { sentLexical, isMailingUnknown }) {
   const { moved } = takeHashtags(lexical, sentLexical);
   return [
     !title.trim() && "It has no title. Your site's theme may show it as “(Untitled)”.",
     moved.length > 0 && movedHashtagsRemark(moved),
-    keepsMailing && 'If it was scheduled on the site with a newsletter, that e-mail goes out with it.',
+    isMailingUnknown && UNKNOWN_MAILING,
   ].filter(Boolean);
 }
 
 export default function PublishSheet({ standing, fields, send, isBusy, onClose }) {
   const { account } = useAccount();
   const { attempt } = useAction();
+  const { ask } = useFeedback();
   const isOffline = useSelector((state) => selectIsOffline(state, account));
   const [chosen, setNewsletter] = useState(undefined);
   const [time, setTime] = useState(() =>
@@ -36,7 +49,12 @@ export default function PublishSheet({ standing, fields, send, isBusy, onClose }
   const [timeError, setTimeError] = useState(null);
   const onPost = standing.email ? null : standing.newsletter;
   const newsletter = chosen === undefined ? onPost : chosen;
-  const mailing = { newsletter, keepsMailing: chosen === undefined && standing.isMailingUnknown };
+  const mailing = { newsletter, keepsMailing: chosen === undefined && standing.keepsMailing };
+  const canChooseMailing = standing.type === 'post' && !standing.email && !standing.isMailingUnknown;
+
+  async function publishNow() {
+    if (!standing.isMailingUnknown || (await ask(MAY_MAIL)) === 'publish') send(publishPost, mailing);
+  }
 
   async function chooseTime() {
     const { ok } = await attempt((ctx) => requireAccount(ctx, account.id, { pro: 'Scheduling' }));
@@ -59,7 +77,7 @@ export default function PublishSheet({ standing, fields, send, isBusy, onClose }
 
   return (
     <Sheet visible title={`Publish to ${account?.name ?? ''}`} onClose={onClose}>
-      {remarksOn(fields, standing.sentLexical, mailing.keepsMailing).map((remark) => (
+      {remarksOn(fields, standing).map((remark) => (
         <AppText key={remark} tone="muted">
           {remark}
         </AppText>
@@ -70,7 +88,7 @@ export default function PublishSheet({ standing, fields, send, isBusy, onClose }
           message="You are offline. It goes out by itself once the site can be reached."
         />
       ) : null}
-      {standing.type === 'post' && !standing.email ? (
+      {canChooseMailing ? (
         <NewsletterOptions accountId={standing.accountId} value={newsletter} onChange={setNewsletter} />
       ) : null}
       {time ? (
@@ -87,7 +105,7 @@ export default function PublishSheet({ standing, fields, send, isBusy, onClose }
         </>
       ) : (
         <>
-          <Button label="Publish now" loading={isBusy} onPress={() => send(publishPost, mailing)} />
+          <Button label="Publish now" loading={isBusy} onPress={publishNow} />
           <Button kind="outlined" icon="calendar-outline" label="Schedule" onPress={chooseTime} />
         </>
       )}

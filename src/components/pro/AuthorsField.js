@@ -5,7 +5,7 @@ import { optionsOf } from '../../commands/manage/fields';
 import authorList, { isInvite } from '../../commands/manage/kinds/authors';
 import useAccount from '../../hooks/useAccount';
 import useSiteList from '../../hooks/useSiteList';
-import { SearchField } from '../common';
+import { Notice, SearchField } from '../common';
 import CheckGroup from '../manage/CheckGroup';
 import ProRow from './ProRow';
 
@@ -18,8 +18,11 @@ function hintFor(chosen, { items, error, isLoading }) {
   return chosen.length === 1 ? 'A post keeps at least one author.' : `${chosen[0].name} is named first.`;
 }
 
-/** `value` is null, or `[{ id, name }]` with the primary author first. It never becomes empty, which Ghost refuses. */
-export default function AuthorsField({ accountId, value, onChange }) {
+/**
+ * `value` is null, or `[{ id, name }]` with the primary author first. It never becomes empty, which Ghost refuses.
+ * A choice replaces the whole list, so none is offered for a post on the site until its authors are known.
+ */
+export default function AuthorsField({ accountId, isOnSite, value, onChange }) {
   const { isPro } = useAccount();
   const [search, setSearch] = useState('');
   const list = useSiteList(authorList, { accountId: isPro ? accountId : null, search });
@@ -28,6 +31,10 @@ export default function AuthorsField({ accountId, value, onChange }) {
   if (!isPro) {
     const names = chosen.map(({ name }) => name).join(', ');
     return <ProRow feature="Choosing authors" title="Authors" subtitle={names} />;
+  }
+
+  if (isOnSite && !value) {
+    return <Notice message="This post's authors are not on this phone yet. Open it while online to change them." />;
   }
 
   const staff = list.items.filter((item) => !isInvite(item));

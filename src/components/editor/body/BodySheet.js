@@ -33,9 +33,7 @@ export default function BodySheet({ sheet, session, insertions, onMakeCover, onC
   };
   if (node?.type !== 'image') return <CardSheet {...cardProps} />;
 
-  const makeCover = ({ src, alt, caption }) => {
-    remove();
-    onMakeCover({ src, alt, caption });
-  };
-  return <ImageSheet {...cardProps} {...imageProps} onMakeCover={closing(makeCover)} />;
+  // `onMakeCover` may ask first, and resolves with whether it took the image.
+  const makeCover = async ({ src, alt, caption }) => (await onMakeCover({ src, alt, caption })) && cardProps.onRemove();
+  return <ImageSheet {...cardProps} {...imageProps} onMakeCover={makeCover} />;
 }
