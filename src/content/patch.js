@@ -5,6 +5,7 @@ import { nameKey } from '../utils/text';
 import { sameValue, VALUE_FIELDS } from './postFields';
 
 // A patch holds only the fields that the writer changed. Its `tags` is a list of { name, on }.
+// A removal also has the tag's id, if it has one, since the site may rename it.
 
 export const isTagNamed = (tag, name) => nameKey(tag.name) === nameKey(name) || tag.slug === nameKey(name);
 
@@ -12,10 +13,12 @@ export const isTagNamed = (tag, name) => nameKey(tag.name) === nameKey(name) || 
 export const findTag = (tags, name) =>
   tags.find((tag) => nameKey(tag.name) === nameKey(name)) ?? tags.find((tag) => isTagNamed(tag, name));
 
+const isAbout = ({ id, name }, tag) => (id && tag.id === id) || isTagNamed(tag, name);
+
 export function applyTagChanges(tags, changes = []) {
-  return changes.reduce((list, { name, on }) => {
-    if (!on) return list.filter((tag) => !isTagNamed(tag, name));
-    return findTag(list, name) ? list : [...list, { name }];
+  return changes.reduce((list, change) => {
+    if (!change.on) return list.filter((tag) => !isAbout(change, tag));
+    return findTag(list, change.name) ? list : [...list, { name: change.name }];
   }, tags);
 }
 
@@ -41,7 +44,7 @@ export function effectivePatch(version, patch, siteUrl) {
     patch,
     (value, name) => name !== 'tags' && !sameValue(name, version[name], value, siteUrl),
   );
-  const tags = (patch.tags ?? []).filter(({ name, on }) => on !== Boolean(findTag(version.tags, name)));
+  const tags = (patch.tags ?? []).filter((change) => change.on !== version.tags.some((tag) => isAbout(change, tag)));
   return withTags(values, tags);
 }
 
@@ -56,7 +59,7 @@ export function patchBetween(from, to) {
   const patch = Object.fromEntries(VALUE_FIELDS.map((name) => [name, to[name]]));
   const removed = from.tags.filter((tag) => !findTag(to.tags, tag.name));
   patch.tags = [
-    ...removed.map(({ name }) => ({ name, on: false })),
+    ...removed.map(({ id, name }) => ({ ...(id && { id }), name, on: false })),
     ...to.tags.map(({ name }) => ({ name, on: true })),
   ];
   return effectivePatch(from, patch);

@@ -2,7 +2,7 @@ import { quoted } from '../api/filter';
 import { listPosts } from '../api/services/postService';
 import { SITE_PAGE_SIZE } from '../constants/limits';
 import { countOnSite } from '../db/posts';
-import { pulls } from '../db/pulls';
+import { makeSweepDue, pulls } from '../db/pulls';
 import { storePulled } from './storePulled';
 
 // Each failure in a row halves this, since pages that share a slow line would all time out together.
@@ -57,7 +57,7 @@ export async function pullArchive(ctx, { account, client }, state, { screenful, 
     lowestIds[page - 1] = items.at(-1)?.id ?? null;
     while (lowestIds[unbroken]) unbroken += 1;
     if (unbroken) await pulls.update(tx, where, { archiveBefore: lowestIds[unbroken - 1] });
-    if (sizes.size > 1) await pulls.update(tx, where, { sweptAt: 0 });
+    if (sizes.size > 1) await makeSweepDue(tx, where);
     done = Math.min(total, done + items.length);
     report({ done, total });
   }

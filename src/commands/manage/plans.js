@@ -19,13 +19,34 @@ function update({ client }, source, form, changes) {
   return isEmpty(changes) ? { item } : { sent: changes, send };
 }
 
-/** Sends only what the writer changed, so that another person's edit to the rest stays. */
-export async function planEdit(ctx, site, source, form, { values, unsure }) {
-  const wanted = source.toSite(values, form);
+const holds = (list, entry) => list.some((each) => dequal(each, entry));
+const isSameSet = (a, b) => a.length === b.length && a.every((entry) => holds(b, entry));
+
+/** The writer's list, with what others have added to and removed from it since the writer saw it. */
+const mergeList = (seen, mine, theirs) => [
+  ...mine.filter((entry) => holds(theirs, entry) || !holds(seen, entry)),
+  ...theirs.filter((entry) => !holds(seen, entry) && !holds(mine, entry)),
+];
+
+/**
+ * Sends only what the writer changed, so that another person's edit to the rest stays, also within a list.
+ * `seen` has each value as it was when the writer began to change it.
+ */
+export async function planEdit(ctx, site, source, form, { values, seen = source.valuesOf(form), unsure }) {
+  const [before, wanted] = [seen, values].map((each) => source.toSite(each, form));
   const inDoubt = keepEntries(wanted, (_, key) => unsure.some((sent) => key in sent));
-  const changed = { ...differences(sentFor(source, form), wanted), ...inDoubt };
+  const changed = { ...differences(before, wanted), ...inDoubt };
   const latest = { ...form, item: await refreshItem(ctx, site, source, form) };
-  return update(site, source, latest, differences(sentFor(source, latest), changed));
+  const held = sentFor(source, latest);
+  const theirs = {};
+  for (const key of source.mergedLists?.filter((each) => each in changed) ?? []) {
+    // An earlier try that landed is not someone else's change.
+    const landed = unsure.findLast((sent) => sent[key] && isSameSet(sent[key], held[key]));
+    theirs[key] = landed?.theirs[key] ?? held[key];
+    changed[key] = mergeList(before[key], wanted[key], theirs[key]);
+  }
+  const step = update(site, source, latest, differences(held, changed));
+  return step.sent ? { ...step, sent: { ...step.sent, theirs } } : step;
 }
 
 async function findNamesake(site, source, sent) {

@@ -1,3 +1,4 @@
+import { makeSweepDue } from '../../db/pulls';
 import { isEmpty } from '../../utils/collections';
 import { UserError } from '../../utils/errors';
 import { requireAccount } from '../gates';
@@ -24,11 +25,18 @@ async function write(ctx, { account, source, fields = [] }, plan) {
   }
 }
 
+/** Renaming or deleting something that posts carry moves none of their dates, so only a sweep finds it. */
+async function recheckPosts(ctx, { isOnPosts }, accountId) {
+  if (!isOnPosts) return;
+  await ctx.db.write((tx) => makeSweepDue(tx, { accountId }));
+  ctx.engine.pullQuietly(accountId);
+}
+
 /**
  * Creates or edits. `unsure` lists the `unsure` of this form's earlier failures.
  * Resolves with `{ remark }`, which is set if the site did less than it was asked.
  */
-export async function saveItem(ctx, { kind, form, values, unsure = [] }) {
+export async function saveItem(ctx, { kind, form, values, seen, unsure = [] }) {
   const source = kindNamed(kind);
   const account = await requireWritable(ctx, source, form);
   const problems = problemsWith(source, form, values);
@@ -37,10 +45,11 @@ export async function saveItem(ctx, { kind, form, values, unsure = [] }) {
 
   const { item, sent = {} } = await write(ctx, { account, source, fields: fieldsOf(source, form, values) }, (site) =>
     form.item
-      ? planEdit(ctx, site, source, form, { values, unsure })
+      ? planEdit(ctx, site, source, form, { values, seen, unsure })
       : planCreate(site, source, form, { values, unsure }),
   );
   await cacheItem(ctx, { accountId: account.id, source, item });
+  if (form.item && item.name !== form.item.name) await recheckPosts(ctx, source, account.id);
   return { remark: source.remarkOn?.(item, sent) };
 }
 
@@ -51,6 +60,7 @@ export async function applyAction(ctx, { kind, form, action }) {
   if (source.local) return source.local.remove(ctx, form);
 
   const { item } = await write(ctx, { account, source }, (site) => planAction(ctx, site, source, form, action));
+  await recheckPosts(ctx, source, account.id);
   const inList = { accountId: account.id, source };
   return item ? cacheItem(ctx, { ...inList, item }) : uncacheItem(ctx, { ...inList, id: form.item.id });
 }

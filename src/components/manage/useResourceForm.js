@@ -1,3 +1,4 @@
+import { dequal } from 'dequal';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
@@ -6,6 +7,7 @@ import { applyAction, saveItem } from '../../commands/manage/writes';
 import useAction from '../../hooks/useAction';
 import useFeedback from '../../hooks/useFeedback';
 import useAskBeforeLeaving from '../../hooks/useAskBeforeLeaving';
+import { keepEntries } from '../../utils/collections';
 
 const KEEP_TYPING = { keepDirtyValues: true, keepErrors: true, keepIsSubmitted: true };
 
@@ -23,6 +25,9 @@ export default function useResourceForm(source, form) {
     resetOptions: KEEP_TYPING,
   });
   const values = { ...held, ...useWatch({ control }) };
+  const [seen, setSeen] = useState(held);
+  const stillSeen = { ...held, ...keepEntries(seen, (_value, name) => formState.dirtyFields[name]) };
+  if (!dequal(seen, stillSeen)) setSeen(stillSeen);
   const fields = fieldsOf(source, form, values);
   const leave = useAskBeforeLeaving(Object.keys(formState.dirtyFields).length > 0);
 
@@ -32,7 +37,7 @@ export default function useResourceForm(source, form) {
   }
 
   async function submit(typed) {
-    const { ok, value, error } = await attempt(saveItem, { kind, form, values: typed, unsure }, { setError });
+    const { ok, value, error } = await attempt(saveItem, { kind, form, values: typed, seen, unsure }, { setError });
     if (ok) return finish(form.item ? 'saved' : (source.submitNew?.done ?? 'created'), value.remark);
     if (error.unsure) setUnsure([...unsure, error.unsure]);
     const firstWrong = fields.find(({ name }) => error.fields?.[name]);

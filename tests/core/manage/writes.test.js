@@ -61,6 +61,17 @@ test("an edit sends only what changed, so a colleague's edit stays", async () =>
   expect(await manage.cached('members')).toMatchObject([{ note: 'From the desk' }]);
 });
 
+test("a list keeps a colleague's additions and removals, also when a reply is lost and the writer thinks again", async () => {
+  const tier = site.state.tiers[1];
+  tier.benefits = ['Archive', 'Badge'];
+  const form = await manage.open('tiers', tier.id);
+  tier.benefits = ['Archive', 'Comments'];
+  await loseReply(() => form.save({ benefits: 'Discount\nArchive\nBadge' }));
+  expect(site.state.tiers[1].benefits).toEqual(['Discount', 'Archive', 'Comments']);
+  await form.save({ benefits: 'Events\nArchive\nBadge' });
+  expect(site.state.tiers[1].benefits).toEqual(['Events', 'Archive', 'Comments']);
+});
+
 test('a delete that landed is not sent again, and stops billing only when asked to', async () => {
   const form = await manage.open('members', site.seed('members', { email: 'ada@example.com', status: 'paid' }).id);
   await loseReply(() => form.apply('Delete and stop billing'));

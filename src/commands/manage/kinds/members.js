@@ -69,6 +69,7 @@ export default {
     note: values.note.trim(),
     ...(lists.newsletters.length > 0 && { newsletters: [...values.newsletters].sort().map((id) => ({ id })) }),
   }),
+  mergedLists: ['labels', 'newsletters'],
 
   identity: 'email',
   candidatesFor: async ({ client }, { email }) =>

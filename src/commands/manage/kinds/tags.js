@@ -64,6 +64,7 @@ export default {
     description: textOrNull(values.description),
     accent_color: textOrNull(values.accent_color)?.replace(COLOUR, '#$1') ?? null,
   }),
+  isOnPosts: true,
 
   identity: 'name',
   candidatesFor({ client }, { name }) {

@@ -76,6 +76,7 @@ export default {
       trial_days: countFrom(values.trial_days),
     }),
   }),
+  mergedLists: ['benefits'],
 
   identity: 'name',
   actionsOf: ({ item }) =>
