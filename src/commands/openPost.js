@@ -1,5 +1,5 @@
 import { readLinkPreview } from '../api/services/mediaService';
-import { BLANK_FIELDS, fieldsOf } from '../content/postFields';
+import { BLANK_FIELDS, fieldsOf, settingsOf } from '../content/postFields';
 import {
   blankRecord,
   currentVersion,
@@ -12,14 +12,14 @@ import {
 import { accounts } from '../db/accounts';
 import { postsWithIncoming } from '../db/posts';
 import { changeRecord, loadRecord } from '../db/records';
-import { carriesWork, NOTICES, rebase, reconsiderIncoming, surroundingsOf } from '../sync/receive';
+import { carriesWork, noticeOf, rebase, reconsiderIncoming, surroundingsOf } from '../sync/receive';
 import { readLatest } from '../sync/refreshPost';
 import { requireSite } from './gates';
 import { withLocalImages } from './images';
 
 /** Where a post stands, apart from its text. */
 function standingOf(record) {
-  const { localId, accountId, type, notice, write, uploads, edits, removal } = record;
+  const { localId, accountId, type, write, uploads, edits, removal } = record;
   const site = latestSiteVersion(record);
   const stopped = [write, ...uploads].find((op) => op?.state === 'failed');
   const siteMailing = site?.newsletter && { ...site.newsletter, segment: site.emailSegment, emailOnly: site.emailOnly };
@@ -29,7 +29,8 @@ function standingOf(record) {
     localId,
     accountId,
     type,
-    notice: record.incoming?.gone ? NOTICES.goneFromSite : notice,
+    notice: noticeOf(record),
+    isGone: Boolean(record.incoming?.gone),
     remoteId: site?.id ?? null,
     status: statusOf(record),
     siteStatus: site?.status ?? null,
@@ -43,9 +44,10 @@ function standingOf(record) {
     newsletter: (isMailingAsOnSite ? siteMailing : write.intent.newsletter) ?? null,
     // Unless the writer chooses another, a scheduled post keeps whatever e-mail the site has for it by then.
     keepsMailing,
-    // Listings leave newsletters and authors out, so offline they may not be known.
+    // Listings leave newsletters out, so offline a post's may not be known.
     isMailingUnknown: keepsMailing && site.newsletter === undefined,
-    authors: currentVersion(record).authors ?? null,
+    // Changes whenever the site's settings for the post do.
+    settingsStamp: JSON.stringify(record.base && settingsOf(record.base)),
     email: site?.email ?? null,
     // Hashtags count only if they were added to this text.
     sentLexical: queuedVersion(record).lexical,

@@ -1,6 +1,6 @@
 import { SECOND } from '../constants/timing';
 import { findClashes } from '../sync/clashes';
-import { rebase, withWriteTakenBack } from '../sync/receive';
+import { noticeOf, rebase, withWriteTakenBack } from '../sync/receive';
 import { fieldError } from '../utils/errors';
 import { changePost } from './changePost';
 import { scheduleProblem } from './postRules';
@@ -23,7 +23,7 @@ async function queue(ctx, localId, asked, pro) {
   };
   const record = await changePost(ctx, localId, change, pro);
   ctx.engine.wake();
-  return { queued: Boolean(record?.write), notice: record?.notice ?? null, moved: hashtags.moved };
+  return { queued: Boolean(record?.write), notice: record && noticeOf(record), moved: hashtags.moved };
 }
 
 /** Save draft and Update: sends the post as it now is, and leaves its status and date alone. */

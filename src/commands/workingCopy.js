@@ -3,24 +3,29 @@ import pLimit from 'p-limit';
 
 import { AUTOSAVE_IDLE, AUTOSAVE_LONGEST } from '../constants/timing';
 import { patchBetween } from '../content/patch';
-import { isEmpty } from '../utils/collections';
+import { settingsOf } from '../content/postFields';
+import { isEmpty, keepEntries } from '../utils/collections';
 import { UserError } from '../utils/errors';
+import { readPost } from './openPost';
 import { saveEdits } from './saveEdits';
 
 // The word count and the tag row follow the body once typing pauses this long.
 const GLANCE_DELAY = 400;
+
+const isStoredAs = (typed, stored) => dequal(typeof typed === 'string' ? typed.trim() : typed, stored);
 
 /**
  * The text of a post in an open editor, and its autosave. It stores only what changed since its own last save,
  * so it never writes back an old value of a field that the writer did not touch.
  * `state` is `{ fields, isTouched, saveError }`; `fields.lexical` may lag the page by a moment.
  */
-export function createWorkingCopy(ctx, { localId, accountId, type, fields }) {
+export function createWorkingCopy(ctx, { localId, accountId, type, fields, settingsStamp }) {
   const inTurn = pLimit(1);
   const listeners = new Set();
   const timers = {};
   let state = { fields, isTouched: false, saveError: null };
   let saved = fields;
+  let lastStamp = settingsStamp;
   let body = null;
   let isBodyChanged = false;
 
@@ -58,6 +63,15 @@ export function createWorkingCopy(ctx, { localId, accountId, type, fields }) {
     }
   }
 
+  /** An edit counts as made on the stored value, so that is the one to show. It is no edit itself. */
+  async function takeInSettings() {
+    const stored = await readPost(ctx, { localId });
+    const isNews = (value, name) => state.fields[name] === saved[name] && !isStoredAs(saved[name], value);
+    const news = stored ? keepEntries(settingsOf(stored.fields), isNews) : {};
+    saved = { ...saved, ...news };
+    if (!isEmpty(news)) show(news);
+  }
+
   /** Resolves with whether everything on screen is now stored. */
   function flush() {
     Object.keys(timers).forEach(cancelTimer);
@@ -86,11 +100,10 @@ export function createWorkingCopy(ctx, { localId, accountId, type, fields }) {
       show(values);
       touch();
     },
-    /** Takes in the stored authors, which often arrive after the post, unless the writer has just changed them. */
-    learnAuthors(authors) {
-      if (!authors || state.fields.authors !== saved.authors || dequal(authors, saved.authors)) return;
-      saved = { ...saved, authors };
-      show({ authors });
+    /** For each `settingsStamp` of the stored post. */
+    followSettings(stamp) {
+      if (stamp !== lastStamp) inTurn(takeInSettings).catch(ctx.reportError);
+      lastStamp = stamp;
     },
     noteBodyEdit() {
       isBodyChanged = true;

@@ -1,6 +1,7 @@
 import { dequal } from 'dequal';
 
 import { ROW_EXCERPT_LENGTH, UNTITLED_LABEL_LENGTH } from '../constants/limits';
+import { without } from '../utils/collections';
 import { clip, oneLine } from '../utils/text';
 import { EMPTY_BODY, sameBody } from '.';
 
@@ -36,6 +37,9 @@ export const CONTENT_FIELDS = [
 
 export const fieldsOf = (version) =>
   Object.fromEntries(FIELD_NAMES.map((name) => [name, version[name] ?? BLANK_FIELDS[name]]));
+
+/** Everything but the title and the body. A change to one of these on the site asks nothing of a writer who left it alone. */
+export const settingsOf = (version) => without(fieldsOf(version), 'title', 'lexical');
 
 const idsOf = (authors) => authors?.map((author) => author.id);
 

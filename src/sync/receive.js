@@ -20,6 +20,8 @@ export const NOTICES = {
   notMailed: 'This post was already published, so it was not sent as a newsletter.',
 };
 
+export const noticeOf = ({ incoming, notice }) => (incoming?.gone ? NOTICES.goneFromSite : notice);
+
 /** A write with nothing in it only finishes off earlier requests, after a cancel. */
 export const carriesWork = (write) => Boolean(write) && (Boolean(write.intent) || !isEmpty(write.patch));
 

@@ -67,6 +67,7 @@ export default function EditorBanner({ standing, saveError, readOnly, onSave, on
       message: `Not sent. ${failure.message}`,
       onPress: open('Outbox'),
     },
+    standing.isGone && { message: notice },
     notice && { message: notice, actionLabel: 'Dismiss', onPress: () => attempt(dismissNotice, { localId }) },
     hasEdits &&
       siteStatus &&

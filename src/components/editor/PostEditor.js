@@ -48,7 +48,7 @@ export default function PostEditor({ post = NO_POST, standing = NO_POST, copy = 
   const sending = useSendPost(post, copy);
   const pickPhotos = usePhotoPicker(post);
   const { ask } = useFeedback();
-  useEffect(() => copy.learnAuthors(standing.authors), [copy, standing.authors]);
+  useEffect(() => copy.followSettings(standing.settingsStamp), [copy, standing.settingsStamp]);
 
   const readOnly = isLocked || (post.type === 'page' && !isPro);
   const wordCount = useMemo(() => summarize(fields.lexical).wordCount, [fields.lexical]);

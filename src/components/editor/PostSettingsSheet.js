@@ -13,8 +13,8 @@ const AUDIENCES = [
   { value: 'paid', label: 'Paid members' },
 ];
 
-function audiencesFor(opened) {
-  if (opened === 'tiers') return [...AUDIENCES, { value: 'tiers', label: 'Chosen tiers' }];
+function audiencesFor(opened, current) {
+  if ([opened, current].includes('tiers')) return [...AUDIENCES, { value: 'tiers', label: 'Chosen tiers' }];
   return opened ? AUDIENCES : [{ value: null, label: 'Site default' }, ...AUDIENCES];
 }
 
@@ -64,7 +64,7 @@ export default function PostSettingsSheet({ post, standing, fields, onChange, pi
       <TextField label="Address" hint={addressHint} autoCapitalize="none" autoCorrect={false} {...text('slug')} />
       <ChoiceGroup
         label="Who can read it"
-        options={audiencesFor(post.fields.visibility)}
+        options={audiencesFor(post.fields.visibility, fields.visibility)}
         value={fields.visibility}
         onChange={(visibility) => onChange({ visibility })}
       />

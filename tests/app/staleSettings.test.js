@@ -16,7 +16,7 @@ import { press } from '../support/app/press';
 import { startStandIn } from '../support/standIn';
 import { PRO } from '../support/testContext';
 
-// Listings leave out a post's newsletter and authors, so the phone may not know them, or know them as they were.
+// The phone may know a post's settings only as they were, and listings leave out its newsletter and authors.
 
 let standIn;
 let ctx;
@@ -121,4 +121,24 @@ test('a post with unsent edits shows the authors that the site has now', async (
   await openPost({ isOnline: true });
   await press('Post settings');
   await waitFor(() => expect(screen.getAllByRole('checkbox', { checked: true })).toHaveLength(2));
+});
+
+test('an open post shows settings that changed on the site, and keeps those that the writer changed', async () => {
+  await openPost({ isOnline: true });
+  await press('Post settings');
+  await fireEvent.changeText(await screen.findByLabelText('Address'), 'my-address ');
+  editOnSite({ custom_excerpt: 'Theirs', visibility: 'paid' });
+  await act(() => ctx.engine.pull(accountId));
+  await screen.findByRole('radio', { name: 'Paid members', checked: true });
+  expect(screen.getByLabelText('Excerpt')).toHaveDisplayValue('Theirs');
+  expect(screen.getByLabelText('Address').props.value).toBe('my-address ');
+});
+
+test('a post that the site has deleted says so, and does not claim that the site has it', async () => {
+  standIn.site.call('DELETE', `posts/${onSite().id}/`);
+  await openPost({ isOnline: true });
+  await screen.findByText(/deleted on the site/);
+  expect(screen.queryByText('Dismiss')).toBeNull();
+  await press('Save draft');
+  expect(await screen.findByText(/^Not sent\. This post was deleted/)).toBeOnTheScreen();
 });
