@@ -12,6 +12,7 @@ import { accounts } from '../../src/db/accounts';
 import { posts } from '../../src/db/posts';
 import { getRuntime } from '../../src/runtime';
 import { drawnWidgets } from '../support/app/expoModules';
+import { openLink } from '../support/app/links';
 import { phone } from '../support/app/phone';
 import { press } from '../support/app/press';
 import { editorPage, typeInBody } from '../support/app/webview';
@@ -25,7 +26,6 @@ const isIos = Platform.OS === 'ios';
 
 let standIn;
 let ctx;
-let linkListeners;
 
 async function connect() {
   const accountId = await connectSite(ctx, { siteUrl: standIn.url, adminKey: standIn.adminKey });
@@ -34,7 +34,6 @@ async function connect() {
 }
 
 const emitShare = (value) => shareModule.emit('onChange', { value: isIos ? JSON.stringify(value) : value });
-const openLink = (url) => act(async () => linkListeners.forEach((listener) => listener({ url })));
 
 // On Android, plugins/withAndroidIntents.js makes a link of each quick action.
 const launchWith = (actionId) =>
@@ -54,12 +53,7 @@ async function shareWhileRunning(value) {
 beforeEach(async () => {
   standIn = await startStandIn();
   ctx = await getRuntime();
-  linkListeners = new Set();
   Linking.getInitialURL.mockResolvedValue(null);
-  Linking.addEventListener.mockImplementation((_name, listener) => {
-    linkListeners.add(listener);
-    return { remove: () => linkListeners.delete(listener) };
-  });
 });
 
 afterEach(async () => {

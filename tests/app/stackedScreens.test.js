@@ -1,5 +1,4 @@
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
-import { Linking } from 'react-native';
 
 import App from '../../App';
 import '../../index';
@@ -9,13 +8,14 @@ import { readPost } from '../../src/commands/openPost';
 import { sendPost } from '../../src/commands/publish';
 import { buyPlan } from '../../src/commands/purchases';
 import { saveEdits } from '../../src/commands/saveEdits';
-import { bodyFrom, paragraphsFrom, summarize } from '../../src/content';
 import { accounts } from '../../src/db/accounts';
 import { posts } from '../../src/db/posts';
 import { getRuntime } from '../../src/runtime';
+import { openLink } from '../support/app/links';
 import { phone } from '../support/app/phone';
 import { press } from '../support/app/press';
 import { editorPage, sparePage, typeInBody } from '../support/app/webview';
+import { body, textOf } from '../support/postText';
 import { startStandIn } from '../support/standIn';
 
 // An editor with other screens above it, or with a link arriving: what it shows must be what is stored.
@@ -24,11 +24,8 @@ let standIn;
 let ctx;
 let accountId;
 let localId;
-let linkListeners;
 
-const openLink = (path) => act(async () => linkListeners.forEach((listen) => listen({ url: `blogeditor://${path}` })));
-const body = (text) => bodyFrom(paragraphsFrom(text));
-const storedText = async () => summarize((await readPost(ctx, { localId })).fields.lexical).plaintext;
+const storedText = async () => textOf((await readPost(ctx, { localId })).fields);
 const shows = (html) => waitFor(() => expect(editorPage()?.html).toBe(html));
 
 function editOnSite(text) {
@@ -50,7 +47,7 @@ async function openHistory() {
 
 async function openAgainByLink() {
   const lower = editorPage();
-  await openLink(`write/${localId}`);
+  await openLink(`blogeditor://write/${localId}`);
   await waitFor(() => expect(editorPage()).not.toBe(lower));
 }
 
@@ -61,11 +58,6 @@ async function queueOffline(text) {
 }
 
 beforeEach(async () => {
-  linkListeners = new Set();
-  Linking.addEventListener.mockImplementation((_name, listener) => {
-    linkListeners.add(listener);
-    return { remove: () => linkListeners.delete(listener) };
-  });
   standIn = await startStandIn();
   const post = { title: 'Tides', status: 'published', lexical: body('First.'), updated_at: '2026-01-01T00:00:00Z' };
   standIn.site.seed('posts', post);
@@ -95,7 +87,7 @@ test("the Outbox's Edit opens the post, also while an editor is kept ready", asy
 test("the Outbox's Edit goes back to an editor that is below it", async () => {
   await openPost();
   const lower = editorPage();
-  await openLink('outbox');
+  await openLink('blogeditor://outbox');
   await act(() => phone.setOnline(false));
   await typeInBody('Second.');
   await waitFor(async () => expect(await storedText()).toBe('First.\nSecond.'));
@@ -142,12 +134,26 @@ describe('an editor under another of the same post', () => {
   });
 });
 
+test('a new post under another editor of itself shows what was typed in that one', async () => {
+  await press('New post');
+  await typeInBody('First.');
+  await waitFor(async () => expect(await posts.list(ctx.db, { accountId })).toHaveLength(2));
+  ({ localId } = await posts.find(ctx.db, { accountId, remoteId: null }));
+  expect(await storedText()).toBe('First.');
+  await openHistory();
+  await openAgainByLink();
+  await typeInBody('Second.');
+  await press('Back');
+  await waitFor(() => expect(screen.queryAllByLabelText('Post body', { includeHiddenElements: true })).toHaveLength(1));
+  await shows('<p>First.</p><p>Second.</p>');
+});
+
 test('Resolve compares the text as it is on screen', async () => {
   await queueOffline('Mine.');
   editOnSite('Theirs.');
   await act(() => phone.setOnline(true));
   await screen.findByText(/needs your attention/);
-  await openLink(`write/${localId}`);
+  await openLink(`blogeditor://write/${localId}`);
   await shows('<p>Mine.</p>');
   const timers = jest.spyOn(ctx.clock, 'schedule').mockReturnValue(() => {});
   await typeInBody('Afterthought');
@@ -175,13 +181,13 @@ test('a link to another post asks before text that cannot be saved is lost', asy
     `CREATE TEMP TRIGGER full BEFORE UPDATE ON posts BEGIN SELECT RAISE(ABORT, 'database or disk is full'); END`,
   );
   await typeInBody('Precious.');
-  await openLink('write');
+  await openLink('blogeditor://write');
   await press('Keep editing');
   await screen.findByText(/Your text is still here/);
   expect(editorPage().html).toBe('<p>First.</p><p>Precious.</p>');
 
   database.exec('DROP TRIGGER full');
-  await openLink('write');
+  await openLink('blogeditor://write');
   await screen.findByRole('button', { name: 'Save draft' });
   expect(await storedText()).toBe('First.\nPrecious.');
 });
@@ -192,6 +198,6 @@ test.each(['write', 'history', 'conflict'])("a %s link does not show another blo
   await act(() => connectSite(ctx, { siteUrl: other.url, adminKey: other.adminKey }));
   await screen.findByText('No posts yet');
   await other.close();
-  await openLink(`${path}/${localId}`);
+  await openLink(`blogeditor://${path}/${localId}`);
   expect(await screen.findByText('This post is not here')).toBeOnTheScreen();
 });

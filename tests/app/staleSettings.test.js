@@ -7,12 +7,12 @@ import { connectSite } from '../../src/commands/connect';
 import { fetchLatest } from '../../src/commands/openPost';
 import { saveEdits } from '../../src/commands/saveEdits';
 import { DAY } from '../../src/constants/timing';
-import { bodyFrom, paragraphsFrom } from '../../src/content';
 import { listOps } from '../../src/db/outbox';
 import { posts } from '../../src/db/posts';
 import { getRuntime } from '../../src/runtime';
 import { phone } from '../support/app/phone';
 import { press } from '../support/app/press';
+import { body } from '../support/postText';
 import { startStandIn } from '../support/standIn';
 import { PRO } from '../support/testContext';
 
@@ -54,7 +54,7 @@ async function sendOutbox() {
 
 beforeEach(async () => {
   standIn = await startStandIn();
-  const lexical = bodyFrom(paragraphsFrom('Words.'));
+  const lexical = body('Words.');
   standIn.site.seed('posts', { title: 'Tides', status: 'draft', lexical, updated_at: '2026-01-01T00:00:00Z' });
   ctx = await getRuntime();
   await ctx.billing.setEntitlement(PRO);

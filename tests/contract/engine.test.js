@@ -2,17 +2,16 @@ import { addImages } from '../../src/commands/images';
 import { readPost } from '../../src/commands/openPost';
 import { publishPost, schedulePost, sendPost } from '../../src/commands/publish';
 import { createDraft, saveEdits } from '../../src/commands/saveEdits';
-import { appendBlocks, assetSrc, bodyFrom, imageNode, paragraphsFrom, summarize } from '../../src/content';
+import { appendBlocks, assetSrc, imageNode, paragraphsFrom, summarize } from '../../src/content';
 import { posts } from '../../src/db/posts';
 import { systemClock } from '../../src/utils/clock';
 import { OLD_MOBILEDOC as mobiledoc } from '../fixtures/oldPost';
 import { httpTransport } from '../support/httpTransport';
+import { body } from '../support/postText';
 import { connectAndPull, createTestContext, PRO } from '../support/testContext';
 import { readFileSync } from 'node:fs';
 import { randomUUID } from 'node:crypto';
 import { describeOnSites } from './harness';
-
-const body = (text) => bodyFrom(paragraphsFrom(text));
 
 describeOnSites('the sync engine', (getSite) => {
   let ctx;

@@ -2,16 +2,14 @@ import { versionFromSite } from '../../src/api/postMapping';
 import { readPost } from '../../src/commands/openPost';
 import { publishPost } from '../../src/commands/publish';
 import { createDraft, saveEdits } from '../../src/commands/saveEdits';
-import { bodyFrom, paragraphsFrom, summarize } from '../../src/content';
 import { listOps } from '../../src/db/outbox';
 import { posts } from '../../src/db/posts';
 import { httpTransport } from './httpTransport';
+import { body, textOf } from './postText';
 import { startStandIn } from './standIn';
 import { connectAndPull, createTestClock, createTestContext, PRO } from './testContext';
 
-export const body = (text) => bodyFrom(paragraphsFrom(text));
-
-export const textOf = ({ lexical }) => summarize(lexical).plaintext;
+export { body, textOf };
 
 const started = [];
 afterEach(() => Promise.all(started.splice(0).map((close) => close())));
