@@ -60,7 +60,7 @@ export async function sendCreate(ctx, site, queued) {
   let recorded;
   await changeRecord(ctx.db, localId, async (record, tx) => {
     if (!covers(record)) return record;
-    await markers.insert(tx, [{ uuid, accountId, type }], 'IGNORE');
+    await markers.insert(tx, [{ uuid, accountId, postLocalId: localId, type }], 'IGNORE');
     recorded = withEntry(record, planCreate(record, siteTags, site.account.staffUser));
     return recorded.record;
   });

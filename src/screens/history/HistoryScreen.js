@@ -18,6 +18,7 @@ const REASONS = {
   scheduled: ['When you scheduled it', 'calendar-outline'],
   site: ["The site's version, from a conflict", 'git-compare-outline'],
   mine: ['Your version, from a conflict', 'git-compare-outline'],
+  spare: ['A spare draft that was edited on the site', 'git-compare-outline'],
   replaced: ['Before a restore', 'arrow-undo-outline'],
   discarded: ['Discarded changes', 'trash-outline'],
   ai: ['Before an AI edit', 'sparkles-outline'],

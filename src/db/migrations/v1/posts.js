@@ -67,6 +67,7 @@ CREATE INDEX outbox_by_post ON outbox (postLocalId);
 CREATE TABLE markers (
   uuid TEXT PRIMARY KEY,
   accountId TEXT NOT NULL REFERENCES accounts ON DELETE CASCADE,
+  postLocalId TEXT NOT NULL,
   type TEXT NOT NULL
 );
 
