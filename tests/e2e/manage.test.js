@@ -14,6 +14,7 @@ import {
   tap,
   unique,
 } from '../support/e2e';
+import { postBody } from '../support/e2e/editor';
 import { addRealStaff } from '../contract/realStaff';
 
 const LIFETIME = JSON.stringify({ product: 'lifetime', active: true, expiresAt: null });
@@ -216,6 +217,8 @@ test('a post gains an author and is sent as a newsletter, after a warning that t
   const title = unique('Mailed');
   const page = await openAsPro();
   await button(page, 'New post').first().click();
+  // A new post's body takes the focus once its page is up, and would get the title's words.
+  await postBody(page).click();
   await field(page, 'Title').fill(title);
   await tap(page, 'Post settings');
   await page.getByRole('checkbox', { name: 'Sample Author' }).first().click();
